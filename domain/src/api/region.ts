@@ -1,0 +1,1 @@
+export const DEFAULT_FUNCTIONS_REGION = 'europe-west3';

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from './fields';
+
+const auditValueSchema = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+
+export const fieldChangeSchema = z.object({
+  field: z.string(),
+  from: auditValueSchema,
+  to: auditValueSchema,
+});
+export type FieldChange = z.infer<typeof fieldChangeSchema>;
+
+/** Refers to installers and devices by id only, never by name or contact details. */
+export const auditEntrySchema = z.object({
+  id: z.string(),
+  /** The name of the office command. */
+  command: z.string(),
+  actorEmail: z.string(),
+  jobId: idSchema.nullable(),
+  installerId: idSchema.nullable(),
+  changes: z.array(fieldChangeSchema),
+  reason: z.string().nullable(),
+  createdAt: instantSchema,
+});
+export type AuditEntry = z.infer<typeof auditEntrySchema>;

@@ -1,0 +1,1 @@
+export type ExportCommands = Record<never, never>;

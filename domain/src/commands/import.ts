@@ -1,0 +1,1 @@
+export type ImportCommands = Record<never, never>;
