@@ -1,0 +1,27 @@
+import { COLLECTIONS, COMPANY_SETTINGS_PATH } from '@glazeday/domain/collections';
+import { companySettingsSchema, type CompanySettings } from '@glazeday/domain/company-settings';
+import { getFirestore, type DocumentSnapshot } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+import { createRefusal } from './errors';
+
+export function getCollection(name: keyof typeof COLLECTIONS) {
+  return getFirestore().collection(COLLECTIONS[name]);
+}
+
+export function getSettingsReference() {
+  return getFirestore().doc(COMPANY_SETTINGS_PATH);
+}
+
+export async function readSettings(): Promise<CompanySettings> {
+  const snapshot = await getSettingsReference().get();
+  return companySettingsSchema.parse(snapshot.data() ?? {});
+}
+
+/** Throws a `not_found` refusal if the document does not exist. */
+export function parseDocument<Schema extends z.ZodType>(
+  schema: Schema,
+  snapshot: DocumentSnapshot,
+): z.output<Schema> {
+  if (!snapshot.exists) throw createRefusal('not_found', `${snapshot.ref.path} does not exist`);
+  return schema.parse(snapshot.data());
+}
