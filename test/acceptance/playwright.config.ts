@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { getRuntimePath } from '../../dev/environment/paths';
+import { TEST_PORTS } from '../../dev/environment/test-ports';
+import { getChromiumLaunchOptions } from '../support/chromium';
+
+export default defineConfig({
+  testDir: '.',
+  testMatch: '**/*.spec.ts',
+  globalSetup: './support/start-product.ts',
+  outputDir: getRuntimePath(TEST_PORTS, 'playwright'),
+  reporter: 'list',
+  // All tests share one set of emulators, which each test erases.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 25_000 },
+  use: { locale: 'en-GB', actionTimeout: 25_000, launchOptions: getChromiumLaunchOptions() },
+});
