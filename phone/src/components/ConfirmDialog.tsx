@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ConfirmDialog({ isOpen, title, message, onCancel, ...props }: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isOpen}
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <ScrollView
+        className="bg-chrome/70"
+        contentContainerClassName="grow justify-center px-5 py-16"
+      >
+        <View className="w-full max-w-md gap-2 self-center rounded-3xl bg-card p-5">
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="ink-muted" className="mb-3">
+            {message}
+          </Text>
+          <Button
+            variant={props.isDestructive ? 'danger' : 'primary'}
+            label={props.confirmLabel}
+            onPress={props.onConfirm}
+          />
+          <Button
+            variant="outline"
+            label={props.cancelLabel ?? t('common.cancel')}
+            onPress={onCancel}
+          />
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+/** Asks before unsaved input is dropped. */
+export function DiscardDialog(
+  props: Pick<ConfirmDialogProps, 'isOpen' | 'onConfirm' | 'onCancel'>,
+) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      isDestructive
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      {...props}
+    />
+  );
+}

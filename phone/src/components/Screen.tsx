@@ -1,0 +1,41 @@
+import { cx } from 'class-variance-authority';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './FormScrollView';
+import { Header, type HeaderProps } from './Header';
+
+interface ScreenProps extends HeaderProps {
+  children: ReactNode;
+  /** False for content that scrolls and pads itself, such as a list. */
+  isScrollable?: boolean;
+  /** The main action, which stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+}
+
+export function Screen({ children, isScrollable = true, footer, ...headerProps }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const hasFooter = Boolean(footer);
+
+  return (
+    <View className="flex-1 bg-ground">
+      {/* Android draws edge to edge and does not resize the window, so it needs the padding too. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        className="flex-1"
+      >
+        <Header {...headerProps} />
+        <View role="main" className="flex-1">
+          {isScrollable ? <FormScrollView>{children}</FormScrollView> : children}
+        </View>
+        <View
+          className={cx(hasFooter && 'border-t border-line bg-card')}
+          style={{ paddingBottom: insets.bottom }}
+        >
+          {hasFooter && <View className="gap-2 px-5 py-3">{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
