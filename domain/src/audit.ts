@@ -10,6 +10,16 @@ export const fieldChangeSchema = z.object({
 });
 export type FieldChange = z.infer<typeof fieldChangeSchema>;
 
+/** Lists the fields of `after` whose value differs from `before`. */
+export function getFieldChanges<Fields extends Record<string, FieldChange['to']>>(
+  before: NoInfer<Fields>,
+  after: Fields,
+): FieldChange[] {
+  return Object.entries(after)
+    .map(([field, to]) => ({ field, from: before[field] ?? null, to }))
+    .filter(({ from, to }) => from !== to);
+}
+
 /** Refers to installers and devices by id only, never by name or contact details. */
 export const auditEntrySchema = z.object({
   id: z.string(),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { isTimeZone } from '../calendar';
 import { createRequiredTextSchema, createTextSchema, languageSchema } from '../fields';
 import { jobStatusSchema, stepSchema } from '../statuses';
-import { stepRuleSchema } from '../step-rules';
+import { findRule, stepRuleSchema } from '../step-rules';
 import { createPhoneSchema } from './phone-field';
 
 /** `country` is the value of the form's own country field. */
@@ -18,11 +18,15 @@ export function createSettingsInputSchema(country: string) {
   });
 }
 
-/** Replaces the whole rule set. */
+/** Replaces the whole rule set. Each pair of status and step may occur once. */
 export const stepRulesInputSchema = z.object({
   rules: z
     .array(stepRuleSchema.omit({ id: true }))
-    .max(jobStatusSchema.options.length * stepSchema.options.length),
+    .max(jobStatusSchema.options.length * stepSchema.options.length)
+    .refine(
+      (rules) => rules.every((rule) => findRule(rules, rule.fromStatus, rule.step) === rule),
+      'invalid_value',
+    ),
 });
 
 export interface CompanyCommands {

@@ -36,13 +36,23 @@ export function createJobFieldsSchema(country: string) {
 }
 export type JobFields = z.output<ReturnType<typeof createJobFieldsSchema>>;
 
+type Assignment = Pick<JobFields, 'date' | 'installerId'>;
+
+export function startsNewVisit(current: Assignment, edited: Assignment): boolean {
+  return edited.date !== current.date || edited.installerId !== current.installerId;
+}
+
 /** The console generates `jobId` when the form opens, so a repeated submit creates one job. */
 export function createNewJobSchema(country: string) {
   return z.object({ jobId: idSchema, fields: createJobFieldsSchema(country) });
 }
 
 export function createJobUpdateSchema(country: string) {
-  return createNewJobSchema(country).extend({ expectedVersion: z.int() });
+  return createNewJobSchema(country).extend({
+    expectedVersion: z.int(),
+    /** Checked only if the edit starts a new visit, because only then does the status change. */
+    expectedStatus: jobStatusSchema.default('scheduled'),
+  });
 }
 
 export function createFollowUpSchema(country: string) {

@@ -3,11 +3,12 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { getCollection } from './documents';
 import type { CommandContext } from './office-command';
 
+export type AuditContext = Pick<CommandContext, 'command'> & { member: { email: string } };
 type AuditDetails = Partial<Pick<AuditEntry, 'jobId' | 'installerId' | 'changes' | 'reason'>>;
 
 export function writeAuditEntry(
   transaction: Transaction,
-  context: CommandContext,
+  context: AuditContext,
   details: AuditDetails = {},
 ): void {
   const reference = getCollection('auditLog').doc();

@@ -1,0 +1,68 @@
+import { getFieldChanges, type FieldChange } from '@glazeday/domain/audit';
+import { createSettingsInputSchema, stepRulesInputSchema } from '@glazeday/domain/commands/company';
+import { companySettingsSchema } from '@glazeday/domain/company-settings';
+import { deviceSchema } from '@glazeday/domain/people';
+import { getStepRuleId } from '@glazeday/domain/starter-rules';
+import { stepRuleSchema, type StepRule } from '@glazeday/domain/step-rules';
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { writeAuditEntry } from '../../core/audit';
+import { getCollection, getSettingsReference } from '../../core/documents';
+import { parseInput } from '../../core/errors';
+import type { CommandContext } from '../../core/office-command';
+import { pushToDevices } from '../../core/push';
+
+const countryInputSchema = z.object({ country: z.string('invalid_country') });
+
+export async function saveSettings(input: unknown, context: CommandContext) {
+  const { country } = parseInput(countryInputSchema, input);
+  const settings = parseInput(createSettingsInputSchema(country), input);
+  await getFirestore().runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(getSettingsReference());
+    const storedSettings = companySettingsSchema.parse(snapshot.data() ?? {});
+    transaction.set(snapshot.ref, { ...settings, revision: storedSettings.revision + 1 });
+    writeAuditEntry(transaction, context, { changes: getFieldChanges(storedSettings, settings) });
+  });
+  await pushToActiveDevices(context);
+  return null;
+}
+
+export async function saveStepRules(input: unknown, context: CommandContext) {
+  const rules = parseInput(stepRulesInputSchema, input).rules.map((rule) => ({
+    id: getStepRuleId(rule.fromStatus, rule.step),
+    ...rule,
+  }));
+  const collection = getCollection('stepRules');
+  await getFirestore().runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(collection);
+    const storedRules = snapshot.docs.map((document) => stepRuleSchema.parse(document.data()));
+    const removedRules = storedRules.filter(({ id }) => !rules.some((rule) => rule.id === id));
+
+    for (const rule of removedRules) transaction.delete(collection.doc(rule.id));
+    for (const rule of rules) transaction.set(collection.doc(rule.id), rule);
+    transaction.set(getSettingsReference(), { revision: FieldValue.increment(1) }, { merge: true });
+    writeAuditEntry(transaction, context, { changes: getRuleChanges(storedRules, rules) });
+  });
+  await pushToActiveDevices(context);
+  return null;
+}
+
+/** Each change is named `<fromStatus>.<step>` and holds the rest of the rule as JSON, or null. */
+function getRuleChanges(storedRules: StepRule[], rules: StepRule[]): FieldChange[] {
+  const before = serializeRules(storedRules);
+  const removed = Object.fromEntries(Object.keys(before).map((name) => [name, null]));
+  return getFieldChanges(before, { ...removed, ...serializeRules(rules) });
+}
+
+function serializeRules(rules: StepRule[]): Record<string, string | null> {
+  const valueFields = ['toStatus', 'requiresNote', 'requiresPhoto', 'requiresSignature'];
+  return Object.fromEntries(
+    rules.map((rule) => [`${rule.fromStatus}.${rule.step}`, JSON.stringify(rule, valueFields)]),
+  );
+}
+
+async function pushToActiveDevices({ integrations }: CommandContext): Promise<void> {
+  const snapshot = await getCollection('devices').where('state', '==', 'active').get();
+  const devices = snapshot.docs.map((document) => deviceSchema.parse(document.data()));
+  await pushToDevices(integrations, devices);
+}
