@@ -80,6 +80,8 @@ export const jobSchema = z.object({
   /** Equals `unexportedVisits.length > 0`; stored because Firestore cannot filter on a length. */
   needsExport: z.boolean().default(false),
   exportedAt: instantSchema.nullable().default(null),
+  /** The last export of each exported visit, which warns against invoicing a visit twice. */
+  visitExports: z.array(z.object({ visit: z.int(), exportedAt: instantSchema })).default([]),
 });
 export type Job = z.infer<typeof jobSchema>;
 
