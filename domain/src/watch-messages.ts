@@ -10,7 +10,8 @@ export const WATCH_PROTOCOL_VERSION = 1;
 export const MAX_WATCH_JOBS = 50;
 
 const versionSchema = z.literal(WATCH_PROTOCOL_VERSION);
-const requirementsSchema = z.array(z.enum(['note', 'photo', 'signature']));
+const requirementsSchema = z.array(z.enum(['note', 'photo', 'installation_photo', 'signature']));
+export type WatchRequirements = z.infer<typeof requirementsSchema>;
 
 export const watchStepSchema = stepSchema.extract(['arrived', 'completed']);
 export type WatchStep = z.infer<typeof watchStepSchema>;

@@ -1,13 +1,22 @@
 import { findNextJob, isCarriedOver, selectDayJobs } from '@glazeday/domain/day-order';
 import type { Job } from '@glazeday/domain/job';
+import type { Requirement } from '@glazeday/domain/step-rules';
 import {
   MAX_WATCH_JOBS,
   watchStepSchema,
   type WatchDay,
   type WatchJob,
   type WatchNextJob,
+  type WatchRequirements,
+  type WatchStep,
 } from '@glazeday/domain/watch-messages';
 import type { JobDetail, SyncEngine } from '../../sync/engine-types';
+
+export function toWatchRequirements(step: WatchStep, missing: Requirement[]): WatchRequirements {
+  return missing.map((requirement) =>
+    requirement === 'photo' && step === 'completed' ? 'installation_photo' : requirement,
+  );
+}
 
 function toWatchJob(job: Job, today: string): WatchJob {
   const { id, slotStart, slotEnd, street, priority, status } = job;
@@ -32,7 +41,7 @@ function toNextJob({ job, allowedSteps, feedback }: JobDetail, today: string): W
     contactPhone: job.contactPhone,
     actions: watchStepSchema.options.flatMap((step) => {
       const allowedStep = allowedSteps.find(({ rule }) => rule.step === step);
-      return allowedStep ? [{ step, missing: allowedStep.missing }] : [];
+      return allowedStep ? [{ step, missing: toWatchRequirements(step, allowedStep.missing) }] : [];
     }),
   };
 }

@@ -1,14 +1,15 @@
-import type { Requirement } from '@glazeday/domain/step-rules';
 import {
   parseWatchRequest,
   type WatchOutcome,
+  type WatchRequirements,
   type WatchStepRequest,
 } from '@glazeday/domain/watch-messages';
 import type { SyncEngine } from '../../sync/engine-types';
+import { toWatchRequirements } from './watch-day';
 
 export interface RequestResult {
   outcome: WatchOutcome;
-  missing?: Requirement[];
+  missing?: WatchRequirements;
 }
 
 /** True if the job's last step is the requested one, tapped on the phone under another id. */
@@ -34,7 +35,7 @@ async function reportStep(engine: SyncEngine, request: WatchStepRequest): Promis
     case 'stale':
       return { outcome: (await isAlreadyReported(engine, request)) ? 'already_reported' : 'stale' };
     case 'missing':
-      return result;
+      return { outcome: 'missing', missing: toWatchRequirements(step, result.missing) };
     default:
       return { outcome: result.outcome };
   }
