@@ -31,7 +31,7 @@ const USER_INTERFACE = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/.build', 'tmp', 'phone/ios', 'phone/android']),
+  globalIgnores(['**/dist', '**/.expo', '**/.build', 'tmp', '{phone,dev/device}/{ios,android}']),
   javascript.configs.recommended,
   typescript.configs.recommended,
   {
@@ -50,7 +50,7 @@ export default defineConfig(
   },
   {
     // Metro, Babel, Tailwind and Jest load these config files as CommonJS.
-    files: ['phone/**/*.js', 'dev/phone/*.js'],
+    files: ['phone/**/*.js', 'dev/{phone,device}/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['{phone,office,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },

@@ -32,10 +32,10 @@ export function getPortsFromService(service: ServiceName, port: number): Ports {
   return getPorts(port - PORT_OFFSETS[service]);
 }
 
-export function getOrigin(port: number): string {
-  return `http://${HOST}:${port}`;
+export function getOrigin(port: number, host = HOST): string {
+  return `http://${host}:${port}`;
 }
 
-export function getFunctionsUrl(port: number): string {
-  return `${getOrigin(port)}/${PROJECT_ID}/${DEFAULT_FUNCTIONS_REGION}`;
+export function getFunctionsUrl(port: number, host = HOST): string {
+  return `${getOrigin(port, host)}/${PROJECT_ID}/${DEFAULT_FUNCTIONS_REGION}`;
 }
