@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { Button } from './Button';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -36,16 +37,18 @@ export function ConfirmDialog({ isOpen, title, message, onCancel, ...props }: Co
           <Text color="ink-muted" className="mb-3">
             {message}
           </Text>
-          <Button
-            variant={props.isDestructive ? 'danger' : 'primary'}
-            label={props.confirmLabel}
-            onPress={props.onConfirm}
-          />
-          <Button
-            variant="outline"
-            label={props.cancelLabel ?? t('common.cancel')}
-            onPress={onCancel}
-          />
+          <TapGuard>
+            <Button
+              variant={props.isDestructive ? 'danger' : 'primary'}
+              label={props.confirmLabel}
+              onPress={props.onConfirm}
+            />
+            <Button
+              variant="outline"
+              label={props.cancelLabel ?? t('common.cancel')}
+              onPress={onCancel}
+            />
+          </TapGuard>
         </View>
       </ScrollView>
     </Modal>

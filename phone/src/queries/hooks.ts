@@ -11,9 +11,13 @@ export function useEngineState<Value>(selector: (state: EngineState) => Value): 
   return useStore(useEngine().state, selector);
 }
 
+/** `data` is null before the first pull. */
 export function useJobs() {
   const engine = useEngine();
-  return useQuery({ queryKey: queryKeys.jobs, queryFn: () => engine.listJobs() });
+  return useQuery({
+    queryKey: queryKeys.jobs,
+    queryFn: () => (engine.state.getState().hasPulled ? engine.listJobs() : null),
+  });
 }
 
 /** `data` is null if the phone does not hold the job. */

@@ -6,6 +6,7 @@ export const common: Translation<typeof english> = {
   back: 'Zurück',
   cancel: 'Abbrechen',
   close: 'Schließen',
+  useDate: 'Übernehmen',
   retry: 'Erneut versuchen',
   loading: 'Wird geladen',
   callOffice: 'Büro anrufen',

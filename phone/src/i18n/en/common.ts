@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  useDate: 'Use this date',
   retry: 'Try again',
   loading: 'Loading',
   callOffice: 'Call the office',

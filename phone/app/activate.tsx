@@ -1,0 +1,1 @@
+export { ActivationScreen as default } from '../src/features/activation/screens/ActivationScreen';

@@ -1,0 +1,1 @@
+export { StoreUnavailableScreen as default } from '../src/root/StoreUnavailableScreen';

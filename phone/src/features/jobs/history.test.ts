@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest';
+import {
+  buildFeedback,
+  buildJob,
+  buildPhoto,
+  buildSignature,
+} from '../../../../test/support/builders';
+import { buildHistory } from './history';
+
+const job = buildJob();
+
+function getInstant(time) {
+  return `2027-01-08T${time}:00.000Z`;
+}
+
+test('steps, photos and signatures are merged newest first', () => {
+  const entries = buildHistory({
+    feedback: [buildFeedback(job, { occurredAt: getInstant('08:00') })],
+    photos: [buildPhoto(job, { takenAt: getInstant('10:00') })],
+    signatures: [buildSignature(job, { signedAt: getInstant('09:00') })],
+  });
+  expect(entries.map((entry) => entry.kind)).toEqual(['photo', 'signature', 'feedback']);
+});
+
+test('consecutive photos share an entry only if their sync state is equal', () => {
+  const photos = [
+    buildPhoto(job, { takenAt: getInstant('08:00'), syncState: 'rejected' }),
+    buildPhoto(job, { takenAt: getInstant('08:01') }),
+    buildPhoto(job, { takenAt: getInstant('08:02') }),
+  ];
+  const entries = buildHistory({ feedback: [], photos, signatures: [] });
+  expect(entries.map((entry) => entry.photos.length)).toEqual([2, 1]);
+});

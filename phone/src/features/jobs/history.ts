@@ -1,0 +1,36 @@
+import type { Photo } from '@glazeday/domain/photo';
+import type { JobDetail, SiteRecord } from '../../sync/engine-types';
+import { getRecordTime } from '../queue/site-record';
+
+/** A run of photos is one entry, whose `record` is the newest of its `photos`. */
+export type HistoryEntry = SiteRecord & { photos: Photo[] };
+
+type JobRecords = Pick<JobDetail, 'feedback' | 'photos' | 'signatures'>;
+
+function continuesRun(entry: HistoryEntry, photo: Photo): boolean {
+  return (
+    entry.kind === 'photo' &&
+    entry.record.category === photo.category &&
+    entry.record.syncState === photo.syncState &&
+    entry.record.visit === photo.visit
+  );
+}
+
+/** Merges a job's records, newest first. */
+export function buildHistory({ feedback, photos, signatures }: JobRecords): HistoryEntry[] {
+  const items: SiteRecord[] = [
+    ...feedback.map((record) => ({ kind: 'feedback' as const, record })),
+    ...photos.map((record) => ({ kind: 'photo' as const, record })),
+    ...signatures.map((record) => ({ kind: 'signature' as const, record })),
+  ];
+  items.sort((left, right) => Date.parse(getRecordTime(right)) - Date.parse(getRecordTime(left)));
+
+  const entries: HistoryEntry[] = [];
+  for (const item of items) {
+    const lastEntry = entries.at(-1);
+    if (item.kind !== 'photo') entries.push({ ...item, photos: [] });
+    else if (lastEntry && continuesRun(lastEntry, item.record)) lastEntry.photos.push(item.record);
+    else entries.push({ ...item, photos: [item.record] });
+  }
+  return entries;
+}
