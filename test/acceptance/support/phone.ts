@@ -1,0 +1,67 @@
+import type { Job } from '@glazeday/domain/job';
+import type { Page } from '@playwright/test';
+import { seedActivationCode, seedCompany, seedInstaller, seedJob } from '../../support/seed';
+import { expect, PHONE_ORIGIN } from './fixtures';
+
+/** Seeds the company, one installer and one job for each element of `jobOverrides`. */
+export async function seedInstallerDay(jobOverrides: Partial<Job>[] = [{}], companyOptions = {}) {
+  const [installer] = await Promise.all([seedInstaller(), seedCompany(companyOptions)]);
+  const jobs = await Promise.all(
+    jobOverrides.map((overrides) => seedJob({ installerId: installer.id, ...overrides })),
+  );
+  return { installer, jobs };
+}
+
+export function getButton(phone, name: string | RegExp) {
+  return phone.getByRole('button', { name, exact: true });
+}
+
+/** Screens below the open one stay in the page, hidden. */
+export function getVisibleText(phone, text: string | RegExp) {
+  return phone.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function getStatusPanel(phone) {
+  return phone.getByTestId('status-panel').filter({ visible: true });
+}
+
+export function getJobCard(phone, job: Job) {
+  return phone.getByTestId('job-card').filter({ hasText: job.street });
+}
+
+/** `phone` is a page or a frame that shows the Activation screen, in English or German. */
+export async function submitActivationCode(phone, code: string, deviceName = 'Van phone') {
+  await phone.getByLabel(/Activation code|Freischaltcode/).fill(code);
+  await phone.getByLabel(/Device name|Gerätename/).fill(deviceName);
+  await getButton(phone, /^(Activate|Freischalten)$/).click();
+}
+
+export async function expectSynced(phone) {
+  await expect(getStatusPanel(phone)).toContainText(/Synced|Synchronisiert/);
+}
+
+/** Activates a fresh install and resolves when Today shows the first pull. */
+export async function activatePhone(phone: Page, installerId: string) {
+  const [code] = await Promise.all([seedActivationCode(installerId), phone.goto(PHONE_ORIGIN)]);
+  await submitActivationCode(phone, code);
+  await expectSynced(phone);
+}
+
+export async function openJob(phone, job: Job) {
+  await getJobCard(phone, job).click();
+  await expect(phone.getByRole('heading', { name: job.reference })).toBeVisible();
+}
+
+/** Seeds a day and shows it on Today. */
+export async function startOnToday(phone: Page, jobOverrides?: Partial<Job>[], companyOptions?) {
+  const day = await seedInstallerDay(jobOverrides, companyOptions);
+  await activatePhone(phone, day.installer.id);
+  return day;
+}
+
+/** Seeds one job and shows it on Job Detail. */
+export async function startOnJob(phone: Page, overrides: Partial<Job> = {}, companyOptions?) {
+  const { jobs } = await startOnToday(phone, [overrides], companyOptions);
+  await openJob(phone, jobs[0]);
+  return jobs[0];
+}
