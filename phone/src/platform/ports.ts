@@ -47,6 +47,13 @@ export interface PrivateFileStore {
   removeAll(): Promise<void>;
 }
 
+/** The cache files that the image picker and the image manipulator create. */
+export interface TemporaryFileStore {
+  readBytes(uri: string): Promise<Uint8Array>;
+  /** Succeeds if the file does not exist. */
+  remove(uri: string): void;
+}
+
 /** The company supplies the implementation. */
 export interface PushChannel {
   register(): Promise<string>;
