@@ -1,0 +1,17 @@
+export const queryKeys = {
+  connection: ['connection'],
+  linkSignIn: ['linkSignIn'],
+  installers: ['installers'],
+  stepRules: ['stepRules'],
+  devices: ['devices'],
+  deletionRequests: ['deletionRequests'],
+  officeMembers: ['officeMembers'],
+  jobList: (filters: object) => ['jobList', filters],
+  openJobs: (installerId: string) => ['openJobs', installerId],
+  document: (path: string) => ['document', path],
+  dayJobs: (date: string) => ['dayJobs', date],
+  orderJobs: (orderId: string) => ['orderJobs', orderId],
+  jobRecords: (jobId: string, collection: string) => ['jobRecords', jobId, collection],
+  attention: (...source: string[]) => ['attention', ...source],
+  media: (id: string, size: string) => ['media', id, size],
+};

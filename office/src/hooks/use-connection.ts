@@ -1,0 +1,21 @@
+import { COMPANY_SETTINGS_PATH } from '@glazeday/domain/collections';
+import { onlineManager, useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { subscribeToConnection } from '../services/firestore';
+import { createLiveQueryOptions } from '../services/live-queries';
+import { queryKeys } from './query-keys';
+
+function subscribeToNetwork(onChange: () => void) {
+  return onlineManager.subscribe(onChange);
+}
+
+/** The browser notices a lost network at once; only Firestore notices a lost uplink. */
+export function useIsConnected(): boolean {
+  const isBrowserOnline = useSyncExternalStore(subscribeToNetwork, () => onlineManager.isOnline());
+  const { data: isFirestoreConnected = true } = useQuery(
+    createLiveQueryOptions<boolean>(queryKeys.connection, (observer) =>
+      subscribeToConnection(COMPANY_SETTINGS_PATH, observer),
+    ),
+  );
+  return isBrowserOnline && isFirestoreConnected;
+}

@@ -1,0 +1,9 @@
+export { common } from './common';
+export { shell } from './shell';
+export { signIn } from './sign-in';
+export { jobForm } from './job-form';
+export { jobList } from './job-list';
+export { installers } from './installers';
+export { members } from './members';
+export { rules } from './rules';
+export { settings } from './settings';

@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+import type { RouteObject } from 'react-router';
+import { ConsoleRoot } from './components/shell/ConsoleRoot';
+import { LoadingScreen } from './components/sign-in/LoadingScreen';
+import { ErrorPage } from './pages/ErrorPage';
+import { NotFoundPage } from './pages/NotFoundPage';
+
+function definePage(path: string, loadComponent: () => Promise<ComponentType>): RouteObject {
+  return { path, lazy: { Component: loadComponent }, ErrorBoundary: ErrorPage };
+}
+
+export const routes: RouteObject[] = [
+  {
+    Component: ConsoleRoot,
+    ErrorBoundary: ErrorPage,
+    HydrateFallback: LoadingScreen,
+    children: [{ path: '*', Component: NotFoundPage }],
+  },
+];

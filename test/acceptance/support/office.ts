@@ -1,0 +1,12 @@
+import { expect, type Page } from '@playwright/test';
+import { createDispatcherToken } from '../../../dev/environment/dispatcher';
+import { TEST_PORTS } from '../../../dev/environment/test-ports';
+
+/** Opens `path` as the dispatcher, creating the membership if needed, and waits for the page. */
+export async function openConsole(page: Page, path = '/') {
+  const customToken = await createDispatcherToken(TEST_PORTS);
+  // A URL that differs only in its fragment would not load the page again.
+  await page.goto('about:blank');
+  await page.goto(`${path}#customToken=${customToken}`);
+  await expect(page.getByRole('banner')).toBeVisible();
+}
