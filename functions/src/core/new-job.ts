@@ -34,5 +34,6 @@ export function buildJobDocument(jobId: string, fields: JobFields): JobDocument 
     unexportedVisits: [],
     needsExport: false,
     exportedAt: null,
+    visitExports: [],
   };
 }

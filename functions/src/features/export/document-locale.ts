@@ -1,0 +1,58 @@
+import { getCompanyDate, getCompanyDateTime } from '@glazeday/domain/calendar';
+import type { CompanySettings } from '@glazeday/domain/company-settings';
+import { createInstance } from 'i18next';
+import { de } from './texts/de';
+import { en } from './texts/en';
+
+type Catalogue = typeof en;
+type TextKey = {
+  [Group in keyof Catalogue]: Catalogue[Group] extends string
+    ? Group
+    : `${Group}.${keyof Catalogue[Group] & string}`;
+}[keyof Catalogue];
+type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
+
+/** The CSV conventions are those that Excel expects in each language. */
+const CONVENTIONS = {
+  en: { locale: 'en-GB', csvDelimiter: ',', formatCsvDate: (date: string) => date },
+  de: {
+    locale: 'de-DE',
+    csvDelimiter: ';',
+    formatCsvDate: (date: string) => date.split('-').reverse().join('.'),
+  },
+};
+
+const i18n = createInstance();
+void i18n.init({
+  resources: { en: { translation: en }, de: { translation: de } },
+  interpolation: { escapeValue: false },
+});
+
+/** A `date` is a calendar day (YYYY-MM-DD). An `instant` is shown in the company's time zone. */
+export function createDocumentLocale({ documentLanguage, timeZone }: CompanySettings) {
+  const { locale, csvDelimiter, formatCsvDate } = CONVENTIONS[documentLanguage];
+  const t = i18n.getFixedT(documentLanguage) as Translate;
+  const formatDay = (date: string, dateStyle: 'medium' | 'full') =>
+    new Date(date).toLocaleDateString(locale, { dateStyle, timeZone: 'UTC' });
+  const getDate = (instant: string | number) => getCompanyDate(instant, timeZone);
+  const formatTime = (instant: string) => getCompanyDateTime(instant, timeZone).time;
+
+  return {
+    t,
+    csvDelimiter,
+    getDate,
+    formatTime,
+    formatCsvDate,
+    formatDate: (date: string) => formatDay(date, 'medium'),
+    formatLongDate: (date: string) => formatDay(date, 'full'),
+    formatDateTime: (instant: string) =>
+      `${formatDay(getDate(instant), 'medium')}, ${formatTime(instant)}`,
+    formatCsvDateTime: (instant: string) =>
+      `${formatCsvDate(getDate(instant))} ${formatTime(instant)}`,
+    formatDuration: (totalMinutes: number) => {
+      const values = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
+      return t(values.hours > 0 ? 'duration.hours' : 'duration.minutes', values);
+    },
+  };
+}
+export type DocumentLocale = ReturnType<typeof createDocumentLocale>;
