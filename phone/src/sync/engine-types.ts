@@ -122,7 +122,7 @@ export type ActivationOutcome = 'activated' | 'code_refused' | 'rate_limited' | 
 export interface SyncEngine {
   state: StoreApi<EngineState>;
 
-  /** Opens the store and sets `phase`. Idempotent; concurrent calls share one attempt. */
+  /** Opens the store and sets `phase`. Idempotent; never rejects. */
   start(): Promise<void>;
   stop(): Promise<void>;
   activate(form: ActivationForm): Promise<ActivationOutcome>;
@@ -140,6 +140,7 @@ export interface SyncEngine {
 
   /** Yesterday's, today's and tomorrow's jobs, unsorted. Queries are empty unless `phase` is active. */
   listJobs(): Promise<LocalJob[]>;
+  /** A job that left the schedule has no allowed steps, and is null once it is cleaned up. */
   getJobDetail(jobId: string): Promise<JobDetail | null>;
   listQueue(): Promise<QueueEntry[]>;
   listNotices(): Promise<Notice[]>;

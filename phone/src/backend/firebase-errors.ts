@@ -1,0 +1,28 @@
+import type { FirebaseError } from 'firebase/app';
+import { BackendError, type FailureKind } from './backend';
+
+const FAILURE_KINDS_BY_CODE: Record<string, FailureKind> = {
+  // Firestore Lite reports a failed fetch, and a response that is not JSON, as `unknown`.
+  unknown: 'network',
+  'auth/network-request-failed': 'network',
+  'deadline-exceeded': 'timeout',
+  'permission-denied': 'sign_in',
+  unauthenticated: 'sign_in',
+};
+
+/** Matches by name: Metro loads Firebase's CommonJS and ES builds, which `instanceof` tells apart. */
+function isFirebaseError(error: unknown): error is FirebaseError {
+  return error instanceof Error && error.name === 'FirebaseError';
+}
+
+export function isPermissionDenied(error: unknown): boolean {
+  return isFirebaseError(error) && error.code === 'permission-denied';
+}
+
+/** Converts an Auth or Firestore error to a `BackendError`. Other errors are returned unchanged. */
+export function convertFirebaseError(error: unknown): unknown {
+  if (!isFirebaseError(error)) return error;
+  const defaultKind = error.code.startsWith('auth/') ? 'sign_in' : 'server';
+  const kind = FAILURE_KINDS_BY_CODE[error.code] ?? defaultKind;
+  return new BackendError(kind, `Firebase request failed: ${error.code}`, { cause: error });
+}
