@@ -14,6 +14,11 @@ export const routes: RouteObject[] = [
     Component: ConsoleRoot,
     ErrorBoundary: ErrorPage,
     HydrateFallback: LoadingScreen,
-    children: [{ path: '*', Component: NotFoundPage }],
+    children: [
+      definePage('/', async () => (await import('./pages/DayBoardPage')).DayBoardPage),
+      definePage('/jobs/:jobId', async () => (await import('./pages/JobReviewPage')).JobReviewPage),
+      definePage('/invoicing', async () => (await import('./pages/InvoicingPage')).InvoicingPage),
+      { path: '*', Component: NotFoundPage },
+    ],
   },
 ];

@@ -6,13 +6,21 @@ import type {
 import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
 import { getFunctionUrl } from './backend';
 
-export async function runOfficeCommand<Name extends OfficeCommandName>(
+/** The functions' own limit. The SDK's default of 70 s can be too short for a large import. */
+const CALL_TIMEOUT_MS = 300_000;
+
+export async function callFunction<Result>(functionName: string, data: unknown): Promise<Result> {
+  const callable = httpsCallableFromURL<unknown, Result>(
+    getFunctions(),
+    getFunctionUrl(functionName),
+    { timeout: CALL_TIMEOUT_MS },
+  );
+  return (await callable(data)).data;
+}
+
+export function runOfficeCommand<Name extends OfficeCommandName>(
   command: Name,
   input: OfficeCommandInput<Name>,
 ): Promise<OfficeCommandResult<Name>> {
-  const callFunction = httpsCallableFromURL<unknown, OfficeCommandResult<Name>>(
-    getFunctions(),
-    getFunctionUrl('runOfficeCommand'),
-  );
-  return (await callFunction({ command, input })).data;
+  return callFunction('runOfficeCommand', { command, input });
 }

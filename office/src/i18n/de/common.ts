@@ -16,6 +16,10 @@ export const common = {
     cancel: 'Weiter bearbeiten',
   },
   toasts: { region: 'Meldungen', dismiss: 'Ausblenden' },
+  table: {
+    shownRows: '{{shownCount, number}} von {{rowCount, number}}',
+    showMore: 'Mehr anzeigen',
+  },
   status: {
     scheduled: 'Geplant',
     on_site: 'Vor Ort',

@@ -7,3 +7,8 @@ export { installers } from './installers';
 export { members } from './members';
 export { rules } from './rules';
 export { settings } from './settings';
+export { attention } from './attention';
+export { board } from './board';
+export { review } from './review';
+export { invoicing } from './invoicing';
+export { jobImport } from './job-import';

@@ -16,6 +16,7 @@ export const common = {
     cancel: 'Keep editing',
   },
   toasts: { region: 'Notifications', dismiss: 'Dismiss' },
+  table: { shownRows: '{{shownCount, number}} of {{rowCount, number}}', showMore: 'Show more' },
   status: {
     scheduled: 'Scheduled',
     on_site: 'On site',

@@ -1,0 +1,30 @@
+import { parseRefusal } from '@glazeday/domain/api/errors';
+import type { ExportJobRequest, JobExport } from '@glazeday/domain/commands/export';
+import pRetry from 'p-retry';
+import { HttpError } from '../backend';
+import { fetchMedia } from '../media';
+import { callFunction, runOfficeCommand } from '../office-commands';
+import type { ExportBackend } from './job-bundle';
+
+/** A month takes thousands of requests, so a single failure must not end the export. */
+const RETRY_COUNT = 2;
+
+async function fetchOriginal(recordId: string, signal?: AbortSignal): Promise<Blob | null> {
+  try {
+    return await fetchMedia(recordId, 'original', signal);
+  } catch (error) {
+    if (error instanceof HttpError && error.status === 404) return null;
+    throw error;
+  }
+}
+
+export function createExportBackend(signal?: AbortSignal): ExportBackend {
+  const retry = <Result>(request: () => Promise<Result>) =>
+    pRetry(request, { retries: RETRY_COUNT, signal, shouldRetry: (error) => !parseRefusal(error) });
+  return {
+    exportJob: (jobId) =>
+      retry(() => callFunction<JobExport>('exportJob', { jobId } satisfies ExportJobRequest)),
+    fetchOriginal: (recordId) => retry(() => fetchOriginal(recordId, signal)),
+    markExported: (jobs) => runOfficeCommand('markExported', { jobs }),
+  };
+}
