@@ -70,3 +70,8 @@ export function parseDateReadings(cell: Cell): DateReadings {
   const date = parseFixedOrderDate(text);
   return { day_first: date, month_first: date };
 }
+
+export function isAmbiguousDate(cell: Cell): boolean {
+  const { day_first: dayFirst, month_first: monthFirst } = parseDateReadings(cell);
+  return dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst;
+}

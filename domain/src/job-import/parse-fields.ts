@@ -1,5 +1,5 @@
 import { createKeywordMap, getCellText, toKeyword, type Cell } from './cells';
-import { parseDateReadings, type DateOrder } from './parse-date';
+import { isAmbiguousDate, parseDateReadings, type DateOrder } from './parse-date';
 import { parseTime, splitSlot } from './parse-time';
 import type { CellProblemCode } from './problems';
 
@@ -46,10 +46,9 @@ export function parsePostcodeField(cell: Cell, country: string): FieldResult {
 }
 
 export function parseDateField(cell: Cell, dateOrder?: DateOrder): FieldResult {
+  if (!dateOrder && isAmbiguousDate(cell)) return { problem: 'ambiguous_date' };
   const readings = parseDateReadings(cell);
-  const candidates = dateOrder ? [readings[dateOrder]] : Object.values(readings);
-  const [date, otherDate] = new Set(candidates.filter((candidate) => candidate !== null));
-  if (otherDate) return { problem: 'ambiguous_date' };
+  const date = dateOrder ? readings[dateOrder] : (readings.day_first ?? readings.month_first);
   return date ?? { problem: 'invalid_date' };
 }
 

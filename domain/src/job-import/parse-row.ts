@@ -61,6 +61,9 @@ export function createRowParser(header: Header, options: ParseOptions) {
   };
 
   return (cells: Cell[], row: number): RowResult => {
+    if (cells.slice(header.headings.length).some((cell) => getCellText(cell) !== '')) {
+      return { problems: [{ code: 'extra_cells', row }] };
+    }
     const getCell: GetCell = (field) => cells[getColumnIndex(field)] ?? null;
     const problemsByColumn = new Map<number, ImportProblem>();
     const addProblem = (field: ImportField, code: CellProblemCode) => {

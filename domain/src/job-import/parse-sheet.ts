@@ -8,8 +8,9 @@ import {
   type Header,
 } from './columns';
 import { getJobIdentityKey } from './job-identity';
+import { isAmbiguousDate } from './parse-date';
 import { createRowParser, type ParseOptions, type SheetJob } from './parse-row';
-import { ImportFileError, type ImportProblem } from './problems';
+import type { ImportProblem } from './problems';
 
 export interface SheetRow {
   row: number;
@@ -17,9 +18,13 @@ export interface SheetRow {
 }
 
 export interface ParsedSheet {
+  /** The number of job rows, or 0 if the problems concern the whole sheet. */
+  rowCount: number;
   /** The rows without a problem. */
   rows: SheetRow[];
   problems: ImportProblem[];
+  /** The first date whose meaning depends on `dateOrder`, as written. */
+  ambiguousDate: string | null;
   unusedHeadings: string[];
   /** Rows below the header that hold only a title, such as a weekday. */
   titleRows: number[];
@@ -34,11 +39,9 @@ function isFilled(cell: Cell): boolean {
   return cell !== null && getCellText(cell) !== '';
 }
 
-function requireHeader(sheet: Cell[][]): Header {
-  const header = findHeader(sheet);
-  if (!header) throw new ImportFileError([{ code: 'no_header' }]);
+function getHeaderProblems(header: Header): ImportProblem[] {
   const row = header.rowIndex + 1;
-  const problems: ImportProblem[] = [
+  return [
     ...getMissingFields(header).map((field) => ({ code: 'missing_column' as const, row, field })),
     ...getRepeatedHeadings(header).map((column) => ({
       code: 'repeated_column' as const,
@@ -46,8 +49,6 @@ function requireHeader(sheet: Cell[][]): Header {
       column,
     })),
   ];
-  if (problems.length > 0) throw new ImportFileError(problems);
-  return header;
 }
 
 /** Returns the rows below the header, without empty rows and repetitions of the header. */
@@ -70,23 +71,19 @@ function isTitleRow({ cells }: NumberedRow): boolean {
   return !isUnsplitRow && (text.includes(' ') || !/\d/.test(text));
 }
 
-/** Throws an ImportFileError if the header is unusable or the row count is out of range. */
-export function parseSheet(sheet: Cell[][], options: ParseOptions): ParsedSheet {
-  const header = requireHeader(sheet);
-  const bodyRows = selectBodyRows(sheet, header);
-  const titleRows = new Set(bodyRows.filter(isTitleRow).map(({ row }) => row));
-  const jobRows = bodyRows.filter(({ row }) => !titleRows.has(row));
-  if (jobRows.length === 0) throw new ImportFileError([{ code: 'no_rows' }]);
-  if (jobRows.length > MAX_IMPORT_ROWS) throw new ImportFileError([{ code: 'too_many_rows' }]);
+function findAmbiguousDate(jobRows: NumberedRow[], header: Header): string | null {
+  const dateCells = jobRows.map(
+    ({ cells }) => cells[header.columnIndexes.get('date') ?? -1] ?? null,
+  );
+  const cell = dateCells.find(isAmbiguousDate);
+  return cell ? getCellText(cell) : null;
+}
 
+function parseJobRows(jobRows: NumberedRow[], header: Header, options: ParseOptions) {
   const parseRow = createRowParser(header, options);
   const rowsByIdentity = new Map<string, SheetRow>();
   const problems: ImportProblem[] = [];
   for (const { row, cells } of jobRows) {
-    if (cells.slice(header.headings.length).some(isFilled)) {
-      problems.push({ code: 'extra_cells', row });
-      continue;
-    }
     const result = parseRow(cells, row);
     if ('problems' in result) {
       problems.push(...result.problems);
@@ -97,10 +94,36 @@ export function parseSheet(sheet: Cell[][], options: ParseOptions): ParsedSheet 
     if (firstRow) problems.push({ code: 'repeated_row', row, value: String(firstRow.row) });
     else rowsByIdentity.set(identityKey, { row, job: result.job });
   }
+  return { rows: [...rowsByIdentity.values()], problems };
+}
+
+function refuseSheet(...problems: ImportProblem[]): ParsedSheet {
+  return {
+    rowCount: 0,
+    rows: [],
+    problems,
+    ambiguousDate: null,
+    unusedHeadings: [],
+    titleRows: [],
+  };
+}
+
+export function parseSheet(sheet: Cell[][], options: ParseOptions): ParsedSheet {
+  const header = findHeader(sheet);
+  if (!header) return refuseSheet({ code: 'no_header' });
+  const headerProblems = getHeaderProblems(header);
+  if (headerProblems.length > 0) return refuseSheet(...headerProblems);
+
+  const bodyRows = selectBodyRows(sheet, header);
+  const titleRows = new Set(bodyRows.filter(isTitleRow).map(({ row }) => row));
+  const jobRows = bodyRows.filter(({ row }) => !titleRows.has(row));
+  if (jobRows.length === 0) return refuseSheet({ code: 'no_rows' });
+  if (jobRows.length > MAX_IMPORT_ROWS) return refuseSheet({ code: 'too_many_rows' });
 
   return {
-    rows: [...rowsByIdentity.values()],
-    problems,
+    ...parseJobRows(jobRows, header, options),
+    rowCount: jobRows.length,
+    ambiguousDate: findAmbiguousDate(jobRows, header),
     unusedHeadings: getUnusedHeadings(header),
     titleRows: [...titleRows],
   };
