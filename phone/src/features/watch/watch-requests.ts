@@ -58,7 +58,8 @@ export async function handleWatchRequest(
       return { outcome: 'refreshed' };
     case 'report_step':
       if (phase === 'active') return reportStep(engine, request);
-      return { outcome: phase === 'unavailable' ? 'unavailable' : 'inactive' };
+      if (phase === 'locked' || phase === 'not_activated') return { outcome: 'inactive' };
+      return { outcome: 'unavailable' };
     default:
       return { outcome: request.type };
   }
