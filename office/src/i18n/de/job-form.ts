@@ -1,0 +1,75 @@
+import type * as en from '../en';
+
+export const jobForm: typeof en.jobForm = {
+  fields: {
+    reference: 'Auftragsnummer',
+    priority: 'Priorität',
+    contactName: 'Ansprechpartner',
+    contactPhone: 'Telefon',
+    street: 'Straße und Hausnummer',
+    postcode: 'PLZ',
+    city: 'Ort',
+    installerId: 'Monteur',
+    date: 'Datum',
+    slotStart: 'Beginn',
+    slotEnd: 'Ende',
+    workDescription: 'Leistungsbeschreibung',
+    notes: 'Interne Hinweise',
+  },
+  chooseInstaller: 'Monteur wählen',
+  noInstallers: 'Legen Sie zuerst auf der Seite „Monteure“ einen Monteur an.',
+  nightSlot: 'Endet am Folgetag.',
+  workDescriptionHint: 'Für diesen Text unterschreibt der Kunde.',
+  notesHint: 'Nur für Büro und Monteur.',
+  reason: 'Grund',
+  reasonHint: 'Steht im Verlauf des Auftrags, nur für das Büro.',
+  bookedSlots: {
+    title: 'Weitere Aufträge an diesem Tag',
+    none: 'Keine offenen',
+    overlap: 'Überschneidet {{slot}}',
+  },
+  create: {
+    title: 'Neuer Auftrag',
+    submit: 'Auftrag anlegen',
+    success: 'Auftrag {{reference}} angelegt',
+  },
+  edit: {
+    title: 'Auftrag {{reference}} bearbeiten',
+    success: 'Auftrag {{reference}} gespeichert',
+    newVisitTitle: 'Mit neuem Datum oder Monteur beginnt ein neuer Einsatz',
+    newVisit:
+      'Der Status wechselt von „{{status}}“ zu „Geplant“. Alle bisherigen Rückmeldungen bleiben erhalten.',
+  },
+  conflict: {
+    title: 'Noch nicht gespeichert: Der Auftrag wurde inzwischen geändert',
+    change: '{{field}} jetzt: {{value}}',
+    emptyValue: '(leer)',
+    overridden: '(wird durch Ihre Eingabe ersetzt)',
+    instruction: 'Ihre Eingaben sind noch da. Prüfen Sie das Formular und senden Sie es erneut ab.',
+  },
+  followUp: {
+    title: 'Folgetermin für {{reference}} buchen',
+    description: 'Der Monteur erhält die bisherigen Notizen und Maße mit dem neuen Auftrag.',
+    proposal: 'Vorschlag des Monteurs: {{date}}',
+    note: 'Notiz des Monteurs',
+    submit: 'Folgetermin buchen',
+    success: 'Folgetermin für den {{date}} gebucht',
+  },
+  cancel: {
+    title: 'Auftrag {{reference}} stornieren?',
+    description:
+      'Der Status ist „{{status}}“. Der Monteur sieht die Stornierung beim nächsten Abgleich. Rückmeldungen, Fotos und Unterschriften bleiben erhalten.',
+    submit: 'Auftrag stornieren',
+    keep: 'Auftrag behalten',
+    success: 'Auftrag {{reference}} storniert',
+  },
+  correct: {
+    title: 'Status von {{reference}} korrigieren',
+    description: 'Der Status ist „{{status}}“. Die Rückmeldungen des Monteurs bleiben im Verlauf.',
+    status: 'Neuer Status',
+    chooseStatus: 'Status wählen',
+    newVisitHint: 'Damit beginnt ein neuer Einsatz, für den eine frühere Unterschrift nicht gilt.',
+    submit: 'Status korrigieren',
+    success: 'Status von {{reference}} korrigiert',
+  },
+};
