@@ -1,0 +1,43 @@
+import type { Installer } from '@glazeday/domain/people';
+import { Plus } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeleteInstallerDialog } from '../components/installers/DeleteInstallerDialog';
+import { DeletionRequests } from '../components/installers/DeletionRequests';
+import { InstallerDialog } from '../components/installers/InstallerDialog';
+import { InstallerTable } from '../components/installers/InstallerTable';
+import { Button } from '../components/ui/Button';
+import { PageHeader } from '../components/ui/PageHeader';
+
+export function InstallersPage() {
+  const { t } = useTranslation();
+  const [isCreating, setIsCreating] = useState(false);
+  const [installerToEdit, setInstallerToEdit] = useState<Installer | null>(null);
+  const [installerToDelete, setInstallerToDelete] = useState<Installer | null>(null);
+
+  return (
+    <>
+      <PageHeader
+        title={t('installers.title')}
+        description={t('installers.description')}
+        actions={
+          <Button icon={Plus} onClick={() => setIsCreating(true)}>
+            {t('installers.form.createTitle')}
+          </Button>
+        }
+      />
+      <DeletionRequests onReview={setInstallerToDelete} />
+      <InstallerTable onEdit={setInstallerToEdit} onDelete={setInstallerToDelete} />
+      {isCreating && <InstallerDialog onClose={() => setIsCreating(false)} />}
+      {installerToEdit && (
+        <InstallerDialog installer={installerToEdit} onClose={() => setInstallerToEdit(null)} />
+      )}
+      {installerToDelete && (
+        <DeleteInstallerDialog
+          installer={installerToDelete}
+          onClose={() => setInstallerToDelete(null)}
+        />
+      )}
+    </>
+  );
+}
