@@ -9,6 +9,7 @@ export const COLLECTIONS = {
   jobs: 'jobs',
   officeMembers: 'officeMembers',
   photos: 'photos',
+  photoSlots: 'photoSlots',
   settings: 'settings',
   signatures: 'signatures',
   stepRules: 'stepRules',

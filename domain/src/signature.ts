@@ -6,7 +6,7 @@ export const MAX_SIGNER_NAME_LENGTH = 100;
 export const MAX_RESERVATIONS_LENGTH = 1000;
 export const MAX_EXTRA_WORK_LENGTH = 1000;
 export const MAX_WORK_DESCRIPTION_LENGTH = 2000;
-const MAX_SUMMARY_LINE_LENGTH = 500;
+export const MAX_SUMMARY_LINE_LENGTH = 500;
 
 export const signerRoleSchema = z.enum(['client', 'authorised_agent', 'tenant', 'other']);
 export type SignerRole = z.infer<typeof signerRoleSchema>;
