@@ -18,6 +18,8 @@ export const activationCodeSchema = z.object({
   installerId: idSchema,
   expiresAt: instantSchema,
   usedAt: instantSchema.nullable(),
+  /** The device that used the code. */
+  deviceId: idSchema.nullable().default(null),
 });
 export type ActivationCode = z.infer<typeof activationCodeSchema>;
 

@@ -8,6 +8,7 @@ import { photoCategorySchema } from '../photo';
  *   PUT /{id}?jobId&visit&kind&category&sha256   body: the file; response: UploadResponse
  *   GET /{id}?size=thumbnail|original            response: the file
  *
+ * A PUT needs a Content-Type header, without which the runtime drops its body.
  * A deliberate refusal has a 4xx status and a MediaRefusal body.
  */
 
