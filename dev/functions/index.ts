@@ -13,5 +13,5 @@ export const { activateDevice, checkDevice, requestDeletion, media, exportJob, r
       mediaStore: createLocalMediaStore(path.join(runtimeDirectory, 'media')),
       ...createOutboxSenders(path.join(runtimeDirectory, 'outbox.jsonl')),
     },
-    DEFAULT_FUNCTIONS_REGION,
+    { region: DEFAULT_FUNCTIONS_REGION },
   );

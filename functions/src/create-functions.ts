@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
-import { setGlobalOptions } from 'firebase-functions/options';
+import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 import { createOfficeCommandFunction } from './core/office-command';
 import { companyHandlers } from './features/company';
 import { createDeviceFunctions } from './features/devices';
@@ -18,9 +18,9 @@ const officeCommandHandlers = {
   ...exportHandlers,
 };
 
-export function createFunctions(integrations: Integrations, region: string) {
+export function createFunctions(integrations: Integrations, options: GlobalOptions) {
   initializeApp();
-  setGlobalOptions({ region });
+  setGlobalOptions(options);
   return {
     ...createDeviceFunctions(),
     ...createMediaFunctions(integrations),
