@@ -31,6 +31,7 @@
 
   --spacing-sidebar: 14.75rem;
   --spacing-top-bar: 3.75rem;
+  --spacing-board-name: 8.25rem;
 }
 
 @layer base {

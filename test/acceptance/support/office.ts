@@ -10,3 +10,8 @@ export async function openConsole(page: Page, path = '/') {
   await page.goto(`${path}#customToken=${customToken}`);
   await expect(page.getByRole('banner')).toBeVisible();
 }
+
+/** Freezes the page's clock at a wall-clock time of the test company. `date` must be in winter time. */
+export function setCompanyTime(page: Page, date: string, time: string) {
+  return page.clock.setFixedTime(`${date}T${time}:00+01:00`);
+}

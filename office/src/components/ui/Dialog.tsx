@@ -1,7 +1,7 @@
 import { Dialog as BaseDialog } from '@base-ui/react/dialog';
 import { cva, type VariantProps } from 'class-variance-authority';
 import { X } from 'lucide-react';
-import { useRef, type ReactNode } from 'react';
+import { useRef, type KeyboardEventHandler, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './Button';
 
@@ -22,6 +22,7 @@ export interface DialogProps extends VariantProps<typeof getPopupClasses> {
   footer?: ReactNode;
   children?: ReactNode;
   onClose: () => void;
+  onKeyDown?: KeyboardEventHandler;
 }
 
 /** A modal dialog that is open while it is mounted. The first field receives the focus. */
@@ -33,6 +34,7 @@ export function Dialog({
   footer,
   children,
   onClose,
+  onKeyDown,
 }: DialogProps) {
   const { t } = useTranslation();
   const popupRef = useRef<HTMLDivElement>(null);
@@ -44,6 +46,7 @@ export function Dialog({
           <BaseDialog.Popup
             ref={popupRef}
             role={role}
+            onKeyDown={onKeyDown}
             initialFocus={() =>
               popupRef.current?.querySelector<HTMLElement>(FIELD_SELECTOR) ?? true
             }

@@ -57,3 +57,21 @@ export function Skeleton({ className }: { className: string }) {
     <div aria-hidden className={cx('rounded-md bg-line/70 motion-safe:animate-pulse', className)} />
   );
 }
+
+/** Stands for a list whose items have an icon and two lines. */
+export function ListSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <div role="progressbar" aria-label={t('common.loading')} className="space-y-6 p-5">
+      {['w-1/2', 'w-2/3', 'w-2/5'].map((titleWidth) => (
+        <div key={titleWidth} className="flex gap-3">
+          <Skeleton className="size-8" />
+          <div className="flex-1 space-y-2">
+            <Skeleton className={`h-4 ${titleWidth}`} />
+            <Skeleton className="h-3 w-5/6" />
+          </div>
+        </div>
+      ))}
+    </div>
+  );
+}

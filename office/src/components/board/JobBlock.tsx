@@ -1,0 +1,58 @@
+import { getMinutesLate, type Clock } from '@glazeday/domain/attention';
+import { formatSlot } from '@glazeday/domain/calendar';
+import { formatAddress, type Job } from '@glazeday/domain/job';
+import { isOpenStatus } from '@glazeday/domain/statuses';
+import { cx } from 'class-variance-authority';
+import { ClockAlert } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { PRIORITY_ICONS } from '../ui/Pills';
+import { STATUS_TONES, TONE_CLASSES, type Tone } from '../ui/tones';
+
+function getBlockTone({ priority, status }: Job): Tone {
+  if (priority === 'emergency' && isOpenStatus(status)) return 'emergency';
+  if (priority === 'urgent' && status === 'scheduled') return 'danger';
+  return STATUS_TONES[status];
+}
+
+export function JobBlock({ job, now }: { job: Job; now: Clock }) {
+  const { t } = useTranslation();
+  const isLate = getMinutesLate(job, now) !== null;
+  const statusText = isLate ? t('board.late') : t(`common.status.${job.status}`);
+  const stateText =
+    job.priority === 'normal'
+      ? statusText
+      : `${t(`common.priority.${job.priority}`)} · ${statusText}`;
+  const PriorityIcon = job.priority === 'normal' ? null : PRIORITY_ICONS[job.priority];
+  // A short slot has no room for its texts, so the tooltip and the accessible name hold them all.
+  const details = [formatSlot(job), formatAddress(job), stateText, job.contactName, job.reference];
+
+  return (
+    <Link
+      to={`/jobs/${job.id}`}
+      title={details.join('\n')}
+      aria-label={details.join(', ')}
+      className={cx(
+        '@container block overflow-hidden rounded-lg border border-current/25 py-1.5 text-xs hover:border-current hover:shadow-md',
+        TONE_CLASSES[getBlockTone(job)],
+        job.status === 'cancelled' && 'border-dashed',
+      )}
+    >
+      <span className="flex flex-col gap-px pr-0.5 pl-1 @min-[5rem]:pl-2">
+        <span className="overflow-hidden whitespace-nowrap tabular-nums">
+          {job.slotStart}
+          <span className="hidden @min-[5.5rem]:inline">–{job.slotEnd}</span>
+        </span>
+        <span
+          className={cx('truncate font-semibold', job.status === 'cancelled' && 'line-through')}
+        >
+          {job.street}
+        </span>
+        <span className="flex items-center gap-1 *:[svg]:size-3.5 *:[svg]:shrink-0">
+          {PriorityIcon ? <PriorityIcon /> : isLate && <ClockAlert className="text-time" />}
+          <span className="truncate">{stateText}</span>
+        </span>
+      </span>
+    </Link>
+  );
+}

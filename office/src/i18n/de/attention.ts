@@ -1,0 +1,28 @@
+export const attention = {
+  title: 'Handlungsbedarf',
+  empty: {
+    title: 'Kein Handlungsbedarf',
+    description: 'Verspätungen, Überschneidungen und gemeldete Probleme erscheinen hier.',
+  },
+  hasMore: 'Weitere Einträge erscheinen, sobald Sie diese geklärt haben.',
+  kinds: {
+    undelivered_emergency: 'Notdienst noch nicht auf dem Handy',
+    late: 'Verspätete Ankunft',
+    customer_absent: 'Kunde nicht angetroffen',
+    not_applied: 'Rückmeldung nicht übernommen',
+    overlap: 'Termine überschneiden sich',
+    overdue: 'Offen von einem früheren Tag',
+    measure_issue: 'Maße weichen ab',
+    follow_up: 'Folgetermin zu buchen',
+    reservations: 'Abnahme unter Vorbehalt',
+  },
+  callInstaller: 'Rufen Sie den Monteur zur Sicherheit an.',
+  lateBy: 'Seit {{duration}} keine Ankunft gemeldet.',
+  noArrival: 'Es wurde keine Ankunft gemeldet.',
+  noResult: 'Der Monteur kam an, hat aber kein Ergebnis gemeldet.',
+  overlapsWith: 'Überschneidung mit {{reference}}, {{slot}}.',
+  reportedStep: '„{{step}}“ hat den Status nicht geändert.',
+  bookFollowUp: 'Termin buchen',
+  handled: 'Geklärt',
+  markHandled: 'Als geklärt markieren',
+};

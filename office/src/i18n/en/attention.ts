@@ -1,0 +1,28 @@
+export const attention = {
+  title: 'Needs attention',
+  empty: {
+    title: 'Nothing needs attention',
+    description: 'Late arrivals, overlaps and problems reported from the site appear here.',
+  },
+  hasMore: 'More items appear as you handle these.',
+  kinds: {
+    undelivered_emergency: 'Emergency not on the phone yet',
+    late: 'Late arrival',
+    customer_absent: 'Customer not found',
+    not_applied: 'Step not applied',
+    overlap: 'Overlapping slots',
+    overdue: 'Still open from an earlier day',
+    measure_issue: 'Measurements differ',
+    follow_up: 'Follow-up to book',
+    reservations: 'Accepted with reservations',
+  },
+  callInstaller: 'Call the installer to be sure.',
+  lateBy: 'The slot began {{duration}} ago.',
+  noArrival: 'No arrival was reported.',
+  noResult: 'The installer arrived but reported no result.',
+  overlapsWith: 'Overlaps {{reference}}, {{slot}}.',
+  reportedStep: '“{{step}}” did not change the status.',
+  bookFollowUp: 'Book follow-up',
+  handled: 'Handled',
+  markHandled: 'Mark as handled',
+};

@@ -1,0 +1,45 @@
+import type { JobFields } from '@glazeday/domain/commands/jobs';
+import { Plus } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AttentionPanel } from '../components/attention/AttentionPanel';
+import { DayBoard } from '../components/board/DayBoard';
+import { DayPicker } from '../components/board/DayPicker';
+import { SetupChecklist } from '../components/board/SetupChecklist';
+import { NewJobDialog } from '../components/jobs/NewJobDialog';
+import { Button } from '../components/ui/Button';
+import { PageHeader } from '../components/ui/PageHeader';
+import { useBoardDate } from '../hooks/use-day-board';
+import { useFormatters } from '../hooks/use-formatters';
+
+export function DayBoardPage() {
+  const { t } = useTranslation();
+  const { formatLongDate } = useFormatters();
+  const { date, today, setDate } = useBoardDate();
+  const [newJobDefaults, setNewJobDefaults] = useState<Partial<JobFields> | null>(null);
+
+  return (
+    <>
+      <PageHeader
+        title={t('shell.pages.board')}
+        description={formatLongDate(date)}
+        actions={
+          <>
+            <DayPicker date={date} today={today} onChange={setDate} />
+            <Button icon={Plus} onClick={() => setNewJobDefaults({ date })}>
+              {t('board.newJob')}
+            </Button>
+          </>
+        }
+      />
+      <SetupChecklist />
+      <div className="grid grid-cols-1 items-start gap-5 xl:grid-cols-[minmax(0,1fr)_20rem]">
+        <DayBoard date={date} onCreateJob={setNewJobDefaults} />
+        <AttentionPanel boardDate={date} />
+      </div>
+      {newJobDefaults && (
+        <NewJobDialog defaults={newJobDefaults} onClose={() => setNewJobDefaults(null)} />
+      )}
+    </>
+  );
+}
