@@ -1,0 +1,53 @@
+import { formatSlot } from '@glazeday/domain/calendar';
+import type { Job } from '@glazeday/domain/job';
+import { getReadyVisits } from '@glazeday/domain/visits';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { useInstallerName } from '../../hooks/use-company';
+import { useFormatters } from '../../hooks/use-formatters';
+import { InstallerPhoneLink } from '../attention/InstallerPhoneLink';
+import { Card } from '../ui/Card';
+import { PhoneLink } from '../ui/PhoneLink';
+import { DetailRow } from './DetailRow';
+
+export function JobDetailsCard({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const { formatLongDate, formatDateTime } = useFormatters();
+  const getInstallerName = useInstallerName();
+  const invoicingLines = [
+    getReadyVisits(job).length > 0 && t('review.details.readyToInvoice'),
+    job.exportedAt && t('review.details.exported', { time: formatDateTime(job.exportedAt) }),
+  ].filter(Boolean);
+
+  return (
+    <Card title={t('review.details.title')}>
+      <dl className="grid gap-4 sm:max-xl:grid-cols-2">
+        <DetailRow label={t('review.details.slot')}>
+          <Link to={`/?date=${job.date}`} className="text-link">
+            {formatLongDate(job.date)}
+          </Link>
+          <p className="tabular-nums">{formatSlot(job)}</p>
+        </DetailRow>
+        <DetailRow label={t('review.fields.installerId')}>
+          <p>{getInstallerName(job.installerId)}</p>
+          <InstallerPhoneLink installerId={job.installerId} />
+          {job.deliveredAt && (
+            <p className="text-xs text-ink-muted">
+              {t('review.details.delivered', { time: formatDateTime(job.deliveredAt) })}
+            </p>
+          )}
+        </DetailRow>
+        <DetailRow
+          label={t('review.details.site')}
+        >{`${job.street}\n${job.postcode} ${job.city}`}</DetailRow>
+        <DetailRow label={t('review.fields.contactName')}>
+          <p>{job.contactName}</p>
+          {job.contactPhone && <PhoneLink phoneNumber={job.contactPhone} />}
+        </DetailRow>
+        <DetailRow label={t('review.fields.workDescription')}>{job.workDescription}</DetailRow>
+        <DetailRow label={t('review.fields.notes')}>{job.notes}</DetailRow>
+        <DetailRow label={t('review.details.invoicing')}>{invoicingLines.join('\n')}</DetailRow>
+      </dl>
+    </Card>
+  );
+}
