@@ -9,7 +9,7 @@ export const companySettingsSchema = z.object({
   country: z.string().default('DE'),
   timeZone: z.string().default('Europe/Berlin'),
   documentLanguage: languageSchema.default('en'),
-  /** Incremented by every change to the settings or the step rules. */
+  /** Incremented by every change to the settings, the step rules or an installer's name. */
   revision: z.int().default(0),
 });
 export type CompanySettings = z.infer<typeof companySettingsSchema>;

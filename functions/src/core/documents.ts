@@ -1,6 +1,11 @@
 import { COLLECTIONS, COMPANY_SETTINGS_PATH } from '@glazeday/domain/collections';
 import { companySettingsSchema, type CompanySettings } from '@glazeday/domain/company-settings';
-import { getFirestore, type DocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  getFirestore,
+  type DocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { createRefusal } from './errors';
 
@@ -10,6 +15,11 @@ export function getCollection(name: keyof typeof COLLECTIONS) {
 
 export function getSettingsReference() {
   return getFirestore().doc(COMPANY_SETTINGS_PATH);
+}
+
+/** Makes every phone pull the settings, the rules and its profile on its next device check. */
+export function incrementRevision(transaction: Transaction): void {
+  transaction.set(getSettingsReference(), { revision: FieldValue.increment(1) }, { merge: true });
 }
 
 export async function readSettings(): Promise<CompanySettings> {

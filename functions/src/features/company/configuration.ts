@@ -4,10 +4,10 @@ import { companySettingsSchema } from '@glazeday/domain/company-settings';
 import { deviceSchema } from '@glazeday/domain/people';
 import { getStepRuleId } from '@glazeday/domain/starter-rules';
 import { stepRuleSchema, type StepRule } from '@glazeday/domain/step-rules';
-import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { writeAuditEntry } from '../../core/audit';
-import { getCollection, getSettingsReference } from '../../core/documents';
+import { getCollection, getSettingsReference, incrementRevision } from '../../core/documents';
 import { parseInput } from '../../core/errors';
 import type { CommandContext } from '../../core/office-command';
 import { pushToDevices } from '../../core/push';
@@ -40,7 +40,7 @@ export async function saveStepRules(input: unknown, context: CommandContext) {
 
     for (const rule of removedRules) transaction.delete(collection.doc(rule.id));
     for (const rule of rules) transaction.set(collection.doc(rule.id), rule);
-    transaction.set(getSettingsReference(), { revision: FieldValue.increment(1) }, { merge: true });
+    incrementRevision(transaction);
     writeAuditEntry(transaction, context, { changes: getRuleChanges(storedRules, rules) });
   });
   await pushToActiveDevices(context);

@@ -37,6 +37,12 @@ describe('saveInstaller', () => {
     ]);
   });
 
+  test('a new name makes the phones pull their profile', async ({ runCommand, installer }) => {
+    await runCommand('saveInstaller', { ...fields, installerId: installer.id });
+
+    expect(await readDocument('settings', 'company')).toMatchObject({ revision: 2 });
+  });
+
   test('refuses to restore a deleted installer', async ({ runCommand }) => {
     const installer = await seedInstaller({ deletedAt: new Date().toISOString() });
 

@@ -3,7 +3,7 @@ import { createInstallerInputSchema } from '@glazeday/domain/commands/people';
 import { installerSchema } from '@glazeday/domain/people';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../../core/audit';
-import { getCollection } from '../../core/documents';
+import { getCollection, incrementRevision } from '../../core/documents';
 import { createRefusal, parseInput } from '../../core/errors';
 import type { CommandContext } from '../../core/office-command';
 
@@ -26,6 +26,7 @@ export async function saveInstaller(input: unknown, context: CommandContext) {
     if (installer.deletedAt)
       throw createRefusal('not_found', `Installer ${installerId} is deleted`);
     transaction.update(reference, fields);
+    if (displayName !== installer.displayName) incrementRevision(transaction);
     // Only `active` is logged: the audit log holds no name or contact details of an installer.
     const changes = getFieldChanges(installer, { active });
     writeAuditEntry(transaction, context, { installerId, changes });
