@@ -8,7 +8,7 @@ import { startHttpServer } from '../environment/http-server';
 import { getRuntimePath } from '../environment/paths';
 import type { Service } from '../environment/service-process';
 import { readOutbox } from '../functions/outbox';
-import { startFaultProxy } from '../network/fault-proxy';
+import { startFaultProxy, type FaultSelector } from '../network/fault-proxy';
 import type { HubEvent } from './api';
 import { listInbox } from './inbox';
 
@@ -40,7 +40,10 @@ async function watchPushMessages(ports: Ports, onPush: (event: HubEvent) => void
 }
 
 /** Starts the dev page with its API, and the proxy through which the phone reaches the emulators. */
-export async function startHub(ports: Ports): Promise<Service> {
+export async function startHub(
+  ports: Ports,
+  selectOnlineFault: FaultSelector = () => null,
+): Promise<Service> {
   let isOnline = true;
   const subscribers = new Set<Response>();
 
@@ -77,7 +80,9 @@ export async function startHub(ports: Ports): Promise<Service> {
 
   const server = await startHttpServer(app, ports.hub);
   const proxy = await startFaultProxy(ports, ports.phoneProxy);
-  proxy.setFaultSelector(() => (isOnline ? null : { type: 'drop_request' }));
+  proxy.setFaultSelector((request) =>
+    isOnline ? selectOnlineFault(request) : { type: 'drop_request' },
+  );
   const pushWatcher = await watchPushMessages(ports, (event) => {
     if (isOnline) sendEvent(subscribers, event);
   });
