@@ -1,4 +1,4 @@
-import type { FirebaseError } from 'firebase/app';
+import { FirebaseError } from 'firebase/app';
 import { BackendError, type FailureKind } from './backend';
 
 const FAILURE_KINDS_BY_CODE: Record<string, FailureKind> = {
@@ -10,18 +10,13 @@ const FAILURE_KINDS_BY_CODE: Record<string, FailureKind> = {
   unauthenticated: 'sign_in',
 };
 
-/** Matches by name: Metro loads Firebase's CommonJS and ES builds, which `instanceof` tells apart. */
-function isFirebaseError(error: unknown): error is FirebaseError {
-  return error instanceof Error && error.name === 'FirebaseError';
-}
-
 export function isPermissionDenied(error: unknown): boolean {
-  return isFirebaseError(error) && error.code === 'permission-denied';
+  return error instanceof FirebaseError && error.code === 'permission-denied';
 }
 
 /** Converts an Auth or Firestore error to a `BackendError`. Other errors are returned unchanged. */
 export function convertFirebaseError(error: unknown): unknown {
-  if (!isFirebaseError(error)) return error;
+  if (!(error instanceof FirebaseError)) return error;
   const defaultKind = error.code.startsWith('auth/') ? 'sign_in' : 'server';
   const kind = FAILURE_KINDS_BY_CODE[error.code] ?? defaultKind;
   return new BackendError(kind, `Firebase request failed: ${error.code}`, { cause: error });
