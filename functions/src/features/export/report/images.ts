@@ -9,7 +9,7 @@ const TOTAL_IMAGE_BYTES = 7_000_000;
 /** About 300 dpi at the printed width of a photo. */
 const LONG_EDGE_PX = 1024;
 const JPEG_QUALITY = 72;
-const DOWNSCALE_FACTOR = 0.8;
+const DOWNSCALE_MARGIN = 0.95;
 const DECODE_CONCURRENCY = 2;
 
 // Each image is used once, so the operation cache would only hold memory.
@@ -30,7 +30,8 @@ async function scaleImage(
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer();
   if (scaled.length <= maxByteCount) return scaled;
-  return scaleImage(original, maxByteCount, Math.floor(longEdge * DOWNSCALE_FACTOR));
+  const scale = Math.sqrt(maxByteCount / scaled.length) * DOWNSCALE_MARGIN;
+  return scaleImage(original, maxByteCount, Math.floor(longEdge * scale));
 }
 
 export async function loadReportImages(

@@ -1,0 +1,123 @@
+import { expect, test } from 'vitest';
+import { buildJob } from '../../../../test/support/builders';
+import { openArchive } from '../../../../test/support/export-files';
+import { computeSha256 } from '../../../../test/support/images';
+import { runExport } from './run-export';
+
+const PHOTO_PATH = 'A-1 Petra Vogel/2027-03-01/photos/01-damage.jpg';
+
+function buildJobs(count) {
+  return Array.from({ length: count }, (_, index) =>
+    buildJob({ reference: `A-${index + 1}`, date: '2027-03-01' }),
+  );
+}
+
+function buildJobExport(jobId) {
+  const table = { delimiter: ';', header: ['Job'], rows: [] };
+  return {
+    reportBase64: btoa('%PDF'),
+    files: [{ recordId: jobId, path: 'photos/01-damage.jpg', sha256: computeSha256('photo') }],
+    visitTable: { ...table, rows: [[jobId]] },
+    paneTable: table,
+    snapshot: { jobId, visits: [] },
+  };
+}
+
+/** Starts an export against an in-memory backend, and records each save and mark in `events`. */
+function startExport(jobs, { backend: backendOverrides = {}, ...options } = {}) {
+  const events = [];
+  const savedFiles = [];
+  const result = runExport(jobs, {
+    name: 'March',
+    signal: new AbortController().signal,
+    onProgress: () => {},
+    saveFile(content, fileName) {
+      events.push(`save ${fileName}`);
+      savedFiles.push(content);
+    },
+    backend: {
+      exportJob: async (jobId) => buildJobExport(jobId),
+      fetchOriginal: async () => new Blob(['photo']),
+      async markExported(snapshots) {
+        events.push(`mark ${snapshots.length}`);
+        return { pendingJobIds: [] };
+      },
+      ...backendOverrides,
+    },
+    ...options,
+  });
+  const openFirstArchive = async () =>
+    openArchive(new Uint8Array(await savedFiles[0].arrayBuffer()));
+  return { result, events, openFirstArchive };
+}
+
+test('marks the jobs only after their ZIP is saved', async () => {
+  const { result, events } = startExport(buildJobs(2));
+
+  await result;
+
+  expect(events).toEqual(['save March.zip', 'mark 2']);
+});
+
+test('writes jobs.csv with a byte order mark, the given delimiter and CRLF', async () => {
+  const { result, openFirstArchive } = startExport(buildJobs(1));
+
+  await result;
+
+  const { files } = await openFirstArchive();
+  expect(Buffer.from(files['jobs.csv']).toString()).toMatch(/^\uFEFFJob;PDF\r\n/);
+});
+
+test('splits a large export between orders', async () => {
+  const jobs = buildJobs(2);
+  const followUp = buildJob({ orderId: jobs[0].id, date: '2027-03-08' });
+  const { result, events } = startExport([...jobs, followUp], { splitByteCount: 1 });
+
+  await result;
+
+  expect(events).toEqual(['save March - 1.zip', 'mark 2', 'save March - 2.zip', 'mark 1']);
+});
+
+test('fetches only a few jobs ahead of the ZIP', async () => {
+  let requestCount = 0;
+  const backlogSizes = [];
+  const exportJob = async (jobId) => {
+    requestCount += 1;
+    return buildJobExport(jobId);
+  };
+  const onProgress = ({ archivedJobCount }) => backlogSizes.push(requestCount - archivedJobCount);
+
+  await startExport(buildJobs(40), { backend: { exportJob }, onProgress }).result;
+
+  expect(Math.max(...backlogSizes)).toBeLessThanOrEqual(4);
+});
+
+test.each([
+  ['missing', null],
+  ['damaged', new Blob(['other bytes'])],
+])('names a %s file and does not mark its job', async (_, content) => {
+  const { result, events, openFirstArchive } = startExport(buildJobs(1), {
+    backend: { fetchOriginal: async () => content },
+  });
+
+  expect((await result).incompleteJobs).toMatchObject([{ missingPaths: [PHOTO_PATH] }]);
+  expect((await openFirstArchive()).readLines('MISSING-FILES.txt')).toEqual([PHOTO_PATH]);
+  expect(events).toEqual(['save March.zip']);
+});
+
+test('saves and marks nothing if a download fails', async () => {
+  const fetchOriginal = () => Promise.reject(new Error('Network down'));
+  const { result, events } = startExport(buildJobs(5), { backend: { fetchOriginal } });
+
+  await expect(result).rejects.toThrow('Network down');
+  expect(events).toEqual([]);
+});
+
+test('saves and marks nothing once cancelled', async () => {
+  const controller = new AbortController();
+  const onProgress = ({ archivedJobCount }) => archivedJobCount === 2 && controller.abort();
+  const { result, events } = startExport(buildJobs(2), { signal: controller.signal, onProgress });
+
+  await expect(result).rejects.toMatchObject({ name: 'AbortError' });
+  expect(events).toEqual([]);
+});
