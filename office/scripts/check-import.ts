@@ -37,3 +37,4 @@ await initializeI18n({
 const { rows, problems } = await checkFile(filePath);
 const jobs = rows.map(({ job }) => ({ ...job, workDescription: job.workDescription || undefined }));
 console.log(JSON.stringify({ jobs, problems: problems.map(describeProblem) }, null, 2));
+process.exitCode = problems.length > 0 ? 1 : 0;

@@ -7,6 +7,8 @@ export type FieldResult = string | { problem: CellProblemCode };
 
 const FIVE_DIGIT_POSTCODE_COUNTRIES = ['DE', 'ES', 'FI', 'FR', 'IT', 'TR', 'US'];
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
+/** A replacement character, or a control character other than white space. */
+const UNREADABLE_CHARACTER = /\uFFFD|[^\P{Cc}\s]/u;
 const EMPTY_PLACEHOLDER = /^([-–—?]+|n\/?a|k\. ?a\.|none|null|keine?)$/i;
 
 const PRIORITY_BY_KEYWORD = createKeywordMap({
@@ -19,7 +21,7 @@ const PRIORITY_BY_KEYWORD = createKeywordMap({
 export function parseTextField(cell: Cell): FieldResult {
   const text = getCellText(cell);
   if (cell instanceof Date || SCIENTIFIC_NOTATION.test(text)) return { problem: 'converted_value' };
-  return /[\0\uFFFD]/.test(text) ? { problem: 'damaged_text' } : text;
+  return UNREADABLE_CHARACTER.test(text) ? { problem: 'damaged_text' } : text;
 }
 
 export function parseSingleLineField(cell: Cell): FieldResult {
