@@ -206,3 +206,14 @@ test("a photo reaches the installer's other phone", async () => {
 
   expect((await otherPhone.engine.getJobDetail(job.id)).photos).toHaveLength(1);
 });
+
+test('the job and category of an open camera survive a kill of the app', async () => {
+  const { phone, job } = await setUpDay();
+  const capture = { jobId: job.id, category: 'damage' };
+  await phone.engine.setPendingCapture(capture);
+
+  phone.kill();
+  await phone.start();
+
+  expect(await phone.engine.getPendingCapture()).toEqual(capture);
+});

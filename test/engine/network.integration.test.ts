@@ -1,9 +1,11 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import {
+  goOffline,
   holdRequests,
   injectFault,
   isCommit,
   readFeedback,
+  recordRequests,
   setUpDay,
   waitForBackoff,
   waitForPendingCount,
@@ -70,4 +72,32 @@ test('the return of the network does not wait for a request from before the outa
   await waitForPendingCount(phone, 0);
 
   expect(await readFeedback()).toMatchObject([{ syncState: 'sent' }]);
+});
+
+test('an uplink that returns without a system event is noticed after 2 s', async () => {
+  const { phone, job } = await setUpDay({ isForeground: true });
+  injectFault(phone, () => true, { type: 'drop_request' });
+  await phone.reportStep(job.id, 'arrived');
+  await phone.engine.drainQueue();
+
+  phone.proxy.setFaultSelector(() => null);
+  phone.clock.advance(2000);
+
+  await waitForPendingCount(phone, 0);
+});
+
+test('after an outage that outlasts the ID token, a step needs only one token refresh', async () => {
+  const { phone, job } = await setUpDay();
+  await goOffline(phone);
+  await phone.reportStep(job.id, 'arrived');
+  await waitForBackoff(phone);
+  // Firebase Auth reads the system clock to decide that a token has expired.
+  vi.setSystemTime(Date.now() + 2 * 60 * 60 * 1000);
+  onTestFinished(() => vi.useRealTimers());
+
+  const requests = recordRequests(phone);
+  phone.clock.advance(5000);
+  await waitForPendingCount(phone, 0);
+
+  expect(requests.map(({ service }) => service)).toEqual(['auth', 'firestore']);
 });

@@ -111,13 +111,11 @@ export function waitForBackoff(phone: TestPhone, attempts = 1) {
 
 /** Changes a job as the office commands do. */
 export function updateJob(jobId: string, changes) {
-  return firestore
-    .doc(`jobs/${jobId}`)
-    .update({
-      ...changes,
-      version: FieldValue.increment(1),
-      updatedAt: FieldValue.serverTimestamp(),
-    });
+  return firestore.doc(`jobs/${jobId}`).update({
+    ...changes,
+    version: FieldValue.increment(1),
+    updatedAt: FieldValue.serverTimestamp(),
+  });
 }
 
 export async function reassignJob(jobId: string) {

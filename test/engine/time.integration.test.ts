@@ -51,3 +51,12 @@ test.each([
   phone.clock.advance(60_000);
   expect(phone.getState().today).toBe(nextDate);
 });
+
+test('a day that no pull has covered does not count as an empty day', async () => {
+  const { phone } = await setUpDay({ jobs: [] });
+  expect(phone.getState().hasPulledToday).toBe(true);
+
+  phone.clock.advance(3 * DAY_MS);
+
+  expect(phone.getState().hasPulledToday).toBe(false);
+});

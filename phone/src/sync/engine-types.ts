@@ -20,6 +20,8 @@ export interface EngineState {
   today: string;
   /** False until the first pull, so that "not loaded" is never shown as an empty day. */
   hasPulled: boolean;
+  /** False when the phone has been offline for so long that no pull has covered `today`. */
+  hasPulledToday: boolean;
   isOffline: boolean;
   /** Items that are queued or sending. */
   pendingCount: number;
@@ -131,7 +133,7 @@ export interface SyncEngine {
 
   /** Wakes every lane, checks the device and pulls. Resolves after the pull; never rejects. */
   syncNow(): Promise<void>;
-  /** Like `syncNow`, but resolves only when every lane is empty or in backoff. */
+  /** Like `syncNow`, but resolves only when no sync runs and every lane is empty or in backoff. */
   drainQueue(): Promise<void>;
   /** The periodic device check runs only in the foreground. Entering it triggers a sync. */
   setForeground(isForeground: boolean): void;

@@ -35,6 +35,7 @@ export function createInactiveState(
     settings: DEFAULT_COMPANY_SETTINGS,
     today: getCompanyDate(clock.now(), DEFAULT_COMPANY_SETTINGS.timeZone),
     hasPulled: false,
+    hasPulledToday: false,
     isOffline: false,
     pendingCount: 0,
     lastSyncedAt: null,
@@ -56,7 +57,7 @@ export function startStatePublisher(
 
   function publishState(hasDataChanged: boolean): void {
     const data = store.getData();
-    const { profile, settings, lastSyncedAt } = data.properties;
+    const { profile, settings, lastSyncedAt, lastPulledDate } = data.properties;
     const today = getCompanyDate(estimateServerTime(clock, data), settings.timeZone);
     state.setState((previous) => ({
       profile,
@@ -64,6 +65,7 @@ export function startStatePublisher(
       today,
       lastSyncedAt,
       hasPulled: lastSyncedAt !== null,
+      hasPulledToday: lastPulledDate !== null && today <= lastPulledDate,
       pendingCount: selectRecords(data, isPending).length,
       dataVersion: previous.dataVersion + (hasDataChanged || today !== previous.today ? 1 : 0),
     }));

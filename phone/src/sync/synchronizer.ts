@@ -15,7 +15,9 @@ import { isPending, selectRecords } from './selectors';
 import type { SessionContext } from './session-context';
 import { createStepSender } from './step-sender';
 
-export const DEVICE_CHECK_INTERVAL_MS = 10_000;
+const DEVICE_CHECK_INTERVAL_MS = 10_000;
+/** The system reports no event when the uplink of a connected network returns. */
+const RECONNECT_CHECK_INTERVAL_MS = 2000;
 
 /** Decides when the queue, the device check, the pull and the clean-up run. */
 export function createSynchronizer(
@@ -55,25 +57,30 @@ export function createSynchronizer(
     if (expiredFileCount > 0) await mediaFiles.removeOrphanFiles();
   }
 
-  function schedulePoll(): void {
+  function schedulePoll(delayMs: number): void {
     cancelPoll?.();
-    if (isPolling) cancelPoll = clock.setTimer(() => void checkAndPull(), DEVICE_CHECK_INTERVAL_MS);
+    if (isPolling) cancelPoll = clock.setTimer(() => void checkAndPull(), delayMs);
+  }
+
+  function hasPendingItems(): boolean {
+    return selectRecords(store.getData(), isPending).length > 0;
+  }
+
+  async function applyStatus(status: DeviceStatus): Promise<void> {
+    const isOutdated = needsPull(store.getData(), status);
+    if (isOutdated) await pullChanges(status);
+    await finishSync(status);
+    // The office is waiting to learn that an emergency has reached the phone.
+    if (isOutdated && selectUndeliveredEmergencies(store.getData()).length > 0) {
+      await authenticator.checkDevice();
+    }
   }
 
   async function runSync(): Promise<void> {
-    try {
-      const status = await authenticator.checkDevice();
-      const isOutdated = needsPull(store.getData(), status);
-      if (isOutdated) await pullChanges(status);
-      await finishSync(status);
-      // The office is waiting to learn that an emergency has reached the phone.
-      if (isOutdated && selectUndeliveredEmergencies(store.getData()).length > 0) {
-        await authenticator.checkDevice();
-      }
-    } catch (error) {
-      reportError(error);
-    }
-    schedulePoll();
+    const status = await authenticator.checkDevice().catch(reportError);
+    if (status) await applyStatus(status).catch(reportError);
+    const isQueueBlocked = !status && hasPendingItems();
+    schedulePoll(isQueueBlocked ? RECONNECT_CHECK_INTERVAL_MS : DEVICE_CHECK_INTERVAL_MS);
   }
 
   /** Leaves the lanes' backoff alone, and never rejects. */
@@ -99,7 +106,7 @@ export function createSynchronizer(
   }
 
   async function drainQueue(): Promise<void> {
-    const hadPendingItems = selectRecords(store.getData(), isPending).length > 0;
+    const hadPendingItems = hasPendingItems();
     await syncNow();
     await waitUntilIdle();
     if (!hadPendingItems) return;
@@ -110,7 +117,7 @@ export function createSynchronizer(
 
   function setPolling(isEnabled: boolean): void {
     isPolling = isEnabled;
-    schedulePoll();
+    schedulePoll(DEVICE_CHECK_INTERVAL_MS);
   }
 
   return { lanes, checkAndPull, syncNow, drainQueue, setPolling };
