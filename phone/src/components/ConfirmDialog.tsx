@@ -11,12 +11,15 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Makes the cancel button the filled one. */
+  isCancelPreferred?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
 export function ConfirmDialog({ isOpen, title, message, onCancel, ...props }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  const confirmVariant = props.isCancelPreferred ? 'outline' : 'primary';
   return (
     <Modal
       transparent
@@ -39,12 +42,12 @@ export function ConfirmDialog({ isOpen, title, message, onCancel, ...props }: Co
           </Text>
           <TapGuard>
             <Button
-              variant={props.isDestructive ? 'danger' : 'primary'}
+              variant={props.isDestructive ? 'danger' : confirmVariant}
               label={props.confirmLabel}
               onPress={props.onConfirm}
             />
             <Button
-              variant="outline"
+              variant={props.isCancelPreferred ? 'primary' : 'outline'}
               label={props.cancelLabel ?? t('common.cancel')}
               onPress={onCancel}
             />

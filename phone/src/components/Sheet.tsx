@@ -11,6 +11,7 @@ import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiscardDialog } from './ConfirmDialog';
 import { IconButton } from './IconButton';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 import { IsInSheetContext } from './TextField';
 
@@ -24,7 +25,7 @@ interface SheetProps extends PropsWithChildren {
 function SheetContainer({ children }: PropsWithChildren) {
   return (
     <View accessibilityViewIsModal className="absolute inset-0">
-      {children}
+      <TapGuard className="flex-1">{children}</TapGuard>
     </View>
   );
 }

@@ -26,6 +26,7 @@ export function Text({ variant = 'body', color = 'ink', className, ...props }: T
   return (
     <NativeText
       className={cx(VARIANTS[variant].className, TEXT_COLOR_CLASSES[color], className)}
+      android_hyphenationFrequency="normal"
       maxFontSizeMultiplier={VARIANTS[variant].maxFontScale}
       {...props}
     />

@@ -11,12 +11,14 @@ export function useEngineState<Value>(selector: (state: EngineState) => Value): 
   return useStore(useEngine().state, selector);
 }
 
-/** `data` is null before the first pull. */
+/** Stays pending until the first pull. */
 export function useJobs() {
   const engine = useEngine();
+  const hasPulled = useEngineState((state) => state.hasPulled);
   return useQuery({
     queryKey: queryKeys.jobs,
-    queryFn: () => (engine.state.getState().hasPulled ? engine.listJobs() : null),
+    queryFn: () => engine.listJobs(),
+    enabled: hasPulled,
   });
 }
 

@@ -24,10 +24,7 @@ function forwardAppState(engine: SyncEngine): void {
     // iOS reports `inactive` for a system overlay, while the app is still visible.
     if (state === 'inactive') return;
     engine.setForeground(state === 'active');
-    if (state !== 'active') return;
-    applyDeviceLocale();
-    // A start in the background fails while the keystore is still locked.
-    void engine.start();
+    if (state === 'active') applyDeviceLocale();
   });
 }
 

@@ -16,6 +16,18 @@ function continuesRun(entry: HistoryEntry, photo: Photo): boolean {
   );
 }
 
+function getArrivalTime({ record }: SiteRecord): number {
+  return record.receivedAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(record.receivedAt);
+}
+
+/** A device clock can be wrong, so it orders only the records that the server does not have yet. */
+function compareNewestFirst(left: SiteRecord, right: SiteRecord): number {
+  return (
+    getArrivalTime(right) - getArrivalTime(left) ||
+    Date.parse(getRecordTime(right)) - Date.parse(getRecordTime(left))
+  );
+}
+
 /** Merges a job's records, newest first. */
 export function buildHistory({ feedback, photos, signatures }: JobRecords): HistoryEntry[] {
   const items: SiteRecord[] = [
@@ -23,7 +35,7 @@ export function buildHistory({ feedback, photos, signatures }: JobRecords): Hist
     ...photos.map((record) => ({ kind: 'photo' as const, record })),
     ...signatures.map((record) => ({ kind: 'signature' as const, record })),
   ];
-  items.sort((left, right) => Date.parse(getRecordTime(right)) - Date.parse(getRecordTime(left)));
+  items.sort(compareNewestFirst);
 
   const entries: HistoryEntry[] = [];
   for (const item of items) {

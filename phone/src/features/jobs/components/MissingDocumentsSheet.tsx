@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
-import { TapGuard } from '../../../components/TapGuard';
 import { Text } from '../../../components/Text';
 import type { SelectedStep } from '../hooks/use-step-flow';
 
@@ -35,7 +35,7 @@ export function MissingDocumentsSheet({ job, rule, missing, onClose }: MissingDo
       <Text color="ink-muted">
         {t('steps.missing.hint', { step: t(`jobs.step.${rule.step}`) })}
       </Text>
-      <TapGuard>
+      <View className="gap-2">
         {needsPhoto && (
           <Button
             icon={Camera}
@@ -51,7 +51,7 @@ export function MissingDocumentsSheet({ job, rule, missing, onClose }: MissingDo
             onPress={() => openScreen('signature')}
           />
         )}
-      </TapGuard>
+      </View>
     </Sheet>
   );
 }

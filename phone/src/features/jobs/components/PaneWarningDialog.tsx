@@ -19,6 +19,7 @@ export function PaneWarningDialog({ panes, onConfirm, onCancel }: PaneWarningDia
   return (
     <ConfirmDialog
       isOpen
+      isCancelPreferred
       title={t('steps.paneWarning.title')}
       message={questions.join('\n\n')}
       confirmLabel={t('steps.paneWarning.confirm')}

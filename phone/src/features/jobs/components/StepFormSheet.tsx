@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
-import { TapGuard } from '../../../components/TapGuard';
 import { TextField } from '../../../components/TextField';
 import { useReportStep } from '../hooks/use-report-step';
 import type { SelectedStep } from '../hooks/use-step-flow';
@@ -54,9 +53,7 @@ export function StepFormSheet({ job, rule, onClose, onReported }: StepFormSheetP
           characterLimit={MAX_NOTE_LENGTH}
         />
         {errorMessage !== null && <Banner message={errorMessage} />}
-        <TapGuard resetKey={String(formState.submitCount)}>
-          <Button label={t('steps.send')} isBusy={isPending} onPress={() => void submitForm()} />
-        </TapGuard>
+        <Button label={t('steps.send')} isBusy={isPending} onPress={() => void submitForm()} />
       </Sheet>
       {unconfirmedDetails && (
         <PaneWarningDialog

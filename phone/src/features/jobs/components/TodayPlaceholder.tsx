@@ -12,7 +12,7 @@ export function TodayPlaceholder() {
   const { t } = useTranslation();
   const jobs = useJobs();
   const sync = useSyncNow();
-  const isOffline = useEngineState((state) => state.isOffline);
+  const needsNetwork = useEngineState((state) => state.isOffline && !state.hasPulled);
 
   if (jobs.isError) return <ErrorState onRetry={jobs.refetch} />;
   if (jobs.data) {
@@ -24,7 +24,7 @@ export function TodayPlaceholder() {
       />
     );
   }
-  if (jobs.isPending || !isOffline) return <LoadingState />;
+  if (!needsNetwork) return <LoadingState />;
   return (
     <EmptyState
       icon={CloudOff}

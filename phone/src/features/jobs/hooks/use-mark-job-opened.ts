@@ -8,7 +8,11 @@ export function useMarkJobOpened(jobId: string): void {
   const { reportError } = usePorts();
   useFocusEffect(
     useCallback(() => {
-      const markOpened = () => void engine.markJobOpened(jobId).catch(reportError);
+      function markOpened() {
+        // A lock also closes the screen, after the store is gone.
+        if (engine.state.getState().phase !== 'active') return;
+        engine.markJobOpened(jobId).catch(reportError);
+      }
       markOpened();
       return markOpened;
     }, [engine, jobId, reportError]),

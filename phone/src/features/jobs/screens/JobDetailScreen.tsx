@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { Screen } from '../../../components/Screen';
 import { TapGuard } from '../../../components/TapGuard';
 import { Text } from '../../../components/Text';
+import { useNotices } from '../../../queries/hooks';
 import type { JobDetail, LocalJob } from '../../../sync/engine-types';
 import { StatusPanel } from '../../queue/components/StatusPanel';
 import { CallOfficeButton } from '../components/CallOfficeButton';
@@ -16,7 +17,7 @@ import { HistoryCard } from '../components/HistoryCard';
 import { JobBadges } from '../components/JobBadges';
 import { JobLoader } from '../components/JobLoader';
 import { NoActionsMessage } from '../components/NoActionsMessage';
-import { NoticeList } from '../components/NoticeList';
+import { NoticeBanner } from '../components/NoticeBanner';
 import { SiteCard } from '../components/SiteCard';
 import { StatusPill } from '../components/StatusPill';
 import { StepButtons } from '../components/StepButtons';
@@ -24,6 +25,7 @@ import { StepSheets } from '../components/StepSheets';
 import { WorkCard } from '../components/WorkCard';
 import { useMarkJobOpened } from '../hooks/use-mark-job-opened';
 import { useStepFlow, type StepFlow } from '../hooks/use-step-flow';
+import { findNoticeGroup } from '../notices';
 
 interface JobViewProps {
   detail: JobDetail;
@@ -46,7 +48,11 @@ function JobStatusPanel({ job }: { job: LocalJob }) {
   );
 }
 
-function MainStep({ detail: { job, allowedSteps }, flow }: JobViewProps) {
+function JobFooter({ detail: { job, allowedSteps }, flow }: JobViewProps) {
+  const notices = useNotices().data ?? [];
+  const noticeGroup = findNoticeGroup(notices.filter((notice) => notice.job.id === job.id));
+  if (noticeGroup) return <NoticeBanner {...noticeGroup} />;
+
   return (
     <>
       {flow.errorMessage !== null && <Banner message={flow.errorMessage} />}
@@ -72,9 +78,8 @@ function JobView({ detail, flow }: JobViewProps) {
     <Screen
       title={t('jobs.detail.title', { reference: job.reference })}
       panel={<JobStatusPanel job={job} />}
-      footer={<MainStep detail={detail} flow={flow} />}
+      footer={<JobFooter detail={detail} flow={flow} />}
     >
-      <NoticeList />
       <JobBadges job={job} />
       <SiteCard job={job} />
       <WorkCard job={job} />

@@ -10,15 +10,16 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/use-formatters';
-import { useEngineState, useJobs } from '../../../queries/hooks';
+import { useEngineState, useJobs, useNotices } from '../../../queries/hooks';
 import { useEngine } from '../../../root/app-context';
 import type { LocalJob } from '../../../sync/engine-types';
 import { StatusPanel } from '../../queue/components/StatusPanel';
 import { EmergencyBanner } from '../components/EmergencyBanner';
 import { JobCard } from '../components/JobCard';
-import { NoticeList } from '../components/NoticeList';
+import { NoticeBanner } from '../components/NoticeBanner';
 import { TodayPlaceholder } from '../components/TodayPlaceholder';
 import { TomorrowSection } from '../components/TomorrowSection';
+import { findNoticeGroup } from '../notices';
 
 function renderJob({ item }: { item: LocalJob }) {
   return <JobCard job={item} />;
@@ -31,6 +32,7 @@ export function TodayScreen() {
   const today = useEngineState((state) => state.today);
   const installerName = useEngineState((state) => state.profile?.installerName);
   const jobs = useJobs().data ?? [];
+  const noticeGroup = findNoticeGroup(useNotices().data ?? []);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function refreshJobs() {
@@ -62,6 +64,7 @@ export function TodayScreen() {
           <EmergencyBanner />
         </>
       }
+      footer={noticeGroup && <NoticeBanner {...noticeGroup} />}
     >
       <CardList
         data={selectDayJobs(jobs, today)}
@@ -69,7 +72,6 @@ export function TodayScreen() {
         renderItem={renderJob}
         refreshing={isRefreshing}
         onRefresh={refreshJobs}
-        ListHeaderComponent={<NoticeList className="mb-3" />}
         ListEmptyComponent={TodayPlaceholder}
         ListFooterComponent={<TomorrowSection jobs={jobs} date={addDays(today, 1)} />}
       />
