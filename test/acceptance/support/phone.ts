@@ -1,13 +1,26 @@
 import type { Job } from '@glazeday/domain/job';
 import type { Page } from '@playwright/test';
+import { getToday } from '../../support/builders';
 import { seedActivationCode, seedCompany, seedInstaller, seedJob } from '../../support/seed';
 import { expect, PHONE_ORIGIN } from './fixtures';
 
+/** Returns a time zone in which it is noon on `getToday()`, so that no test crosses midnight. */
+function getNoonTimeZone() {
+  const offsetHours = Math.round((Date.parse(`${getToday()}T12:00:00Z`) - Date.now()) / 3_600_000);
+  // The Etc/GMT names invert the sign of the offset.
+  return `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
+}
+
 /** Seeds the company, one installer and one job for each element of `jobOverrides`. */
-export async function seedInstallerDay(jobOverrides: Partial<Job>[] = [{}], companyOptions = {}) {
-  const [installer] = await Promise.all([seedInstaller(), seedCompany(companyOptions)]);
+export async function seedInstallerDay(jobOverrides: Partial<Job>[] = [{}], companyOptions?) {
+  const date = getToday();
+  const settings = { timeZone: getNoonTimeZone(), ...companyOptions?.settings };
+  const [installer] = await Promise.all([
+    seedInstaller(),
+    seedCompany({ ...companyOptions, settings }),
+  ]);
   const jobs = await Promise.all(
-    jobOverrides.map((overrides) => seedJob({ installerId: installer.id, ...overrides })),
+    jobOverrides.map((overrides) => seedJob({ installerId: installer.id, date, ...overrides })),
   );
   return { installer, jobs };
 }
@@ -64,4 +77,39 @@ export async function startOnJob(phone: Page, overrides: Partial<Job> = {}, comp
   const { jobs } = await startOnToday(phone, [overrides], companyOptions);
   await openJob(phone, jobs[0]);
   return jobs[0];
+}
+
+/** Adds a pane to the open "Measurements differ" sheet, in English or German. */
+export async function addPane(phone, { position, widthMm, heightMm }) {
+  const panes = phone.getByRole('dialog').getByRole('group');
+  const pane = panes.nth(await panes.count());
+  await getButton(phone, /Add a pane|Scheibe hinzufügen/).click();
+  await pane.getByLabel('Position').fill(position);
+  await pane.getByLabel(/Width|Breite/).fill(String(widthMm));
+  await pane.getByLabel(/Height|Höhe/).fill(String(heightMm));
+}
+
+/** Fails for visible text that is wider than its box or extends beyond the viewport. */
+export async function expectTextToFit(phone: Page) {
+  const overflowingTexts = await phone
+    .locator('div[dir="auto"], [role="heading"]')
+    .filter({ visible: true })
+    .evaluateAll((elements) => {
+      if (elements.length === 0) throw new Error('The page has no text elements');
+      return elements
+        .filter((element) => {
+          const { left, right } = element.getBoundingClientRect();
+          return left < 0 || right > innerWidth || element.scrollWidth > element.clientWidth;
+        })
+        .map((element) => element.textContent);
+    });
+  expect(overflowingTexts).toEqual([]);
+}
+
+/** The periodic device check does not run in the background. */
+export function moveToBackground(phone) {
+  return phone.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
 }
