@@ -21,6 +21,7 @@ export default defineConfig({
           // All files share one set of emulators, which each test erases.
           fileParallelism: false,
           isolate: false,
+          sequence: { groupOrder: 1 },
           testTimeout: 90_000,
           hookTimeout: 90_000,
           expect: { poll: { timeout: 30_000, interval: 25 } },
