@@ -55,7 +55,7 @@ export const watchSnapshotSchema = z.object({
   launchId: z.string(),
   sequence: z.int(),
   phoneState: z.enum(['active', 'not_activated', 'locked']),
-  /** Null unless the phone is active and has pulled its jobs. */
+  /** Null unless the phone is active and knows today's jobs. */
   day: watchDaySchema.nullable(),
 });
 export type WatchSnapshot = z.infer<typeof watchSnapshotSchema>;

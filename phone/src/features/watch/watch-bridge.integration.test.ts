@@ -3,6 +3,7 @@ import { createDefaultRule } from '@glazeday/domain/starter-rules';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { getToday } from '../../../../test/support/builders';
 import { firestore, readCollection, resetEmulators } from '../../../../test/support/emulators';
+import { createTestClock } from '../../../../test/support/phone-clock';
 import { createActivatedPhone, createTestPhone } from '../../../../test/support/phone-harness';
 import { seedCompany, seedInstaller, seedJob } from '../../../../test/support/seed';
 import { buildWatchTap, connectTestWatch } from '../../../../test/support/watch';
@@ -15,10 +16,11 @@ async function setUpDay(jobOverrides = [{}], companyOptions = {}) {
   const jobs = await Promise.all(
     jobOverrides.map((overrides) => seedJob({ installerId: installer.id, ...overrides })),
   );
-  const phone = await createActivatedPhone(installer.id);
+  const clock = createTestClock();
+  const phone = await createActivatedPhone(installer.id, { clock });
   onTestFinished(phone.dispose);
   phone.setOnline(false);
-  return { phone, watch: connectTestWatch(phone.engine), job: jobs[0] };
+  return { phone, clock, watch: connectTestWatch(phone.engine), job: jobs[0] };
 }
 
 async function listQueuedRecords(phone) {
@@ -54,6 +56,14 @@ describe('the snapshot', () => {
     const { snapshot } = await watch.refreshDay();
 
     expect(snapshot.day.next.job.id).toBe(job.id);
+  });
+
+  test('does not claim an empty day for a date that the phone has not loaded', async () => {
+    const { clock, watch } = await setUpDay();
+
+    clock.advance(3 * 24 * 60 * 60_000);
+
+    expect((await watch.refreshDay()).snapshot).toMatchObject({ phoneState: 'active', day: null });
   });
 
   test('is published after a step on the phone', async () => {

@@ -46,12 +46,14 @@ function toNextJob({ job, allowedSteps, feedback }: JobDetail, today: string): W
   };
 }
 
-/** Resolves to null unless the phone is active and has pulled its jobs. */
+/** Resolves to null unless the phone is active and knows today's jobs. */
 export async function readWatchDay(engine: SyncEngine): Promise<WatchDay | null> {
-  const { phase, hasPulled, today, settings } = engine.state.getState();
-  if (phase !== 'active' || !hasPulled) return null;
+  const { phase, hasPulledToday, today, settings } = engine.state.getState();
+  if (phase !== 'active') return null;
 
   const dayJobs = selectDayJobs(await engine.listJobs(), today);
+  if (dayJobs.length === 0 && !hasPulledToday) return null;
+
   const nextJob = findNextJob(dayJobs);
   const nextJobDetail = nextJob && (await engine.getJobDetail(nextJob.id));
   const notices = await engine.listNotices();
