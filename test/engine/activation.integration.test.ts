@@ -2,7 +2,14 @@ import { expect, test, vi } from 'vitest';
 import { SECRET_KEYS } from '../../phone/src/storage/device-storage';
 import { readCollection } from '../support/emulators';
 import { seedActivationCode } from '../support/seed';
-import { goOffline, injectFault, setUpDay, setUpInstaller, setUpPhone } from './support';
+import {
+  goOffline,
+  injectFault,
+  lockDevice,
+  setUpDay,
+  setUpInstaller,
+  setUpPhone,
+} from './support';
 
 test('a used code is refused on a second phone', async () => {
   const code = await seedActivationCode((await setUpInstaller()).id);
@@ -23,6 +30,19 @@ test('an activation whose response was lost can be finished after a restart', as
 
   expect(await phone.activate(code)).toBe('activated');
   expect(await readCollection('devices')).toMatchObject([{ state: 'active' }]);
+});
+
+test('a locked phone can finish an activation whose response was lost after a restart', async () => {
+  const { phone, installer } = await setUpDay({ jobs: [] });
+  await lockDevice();
+  await phone.engine.syncNow();
+  const code = await seedActivationCode(installer.id);
+  injectFault(phone, () => true, { type: 'drop_response' }, 1);
+  expect(await phone.activate(code)).toBe('unreachable');
+
+  await phone.restart();
+
+  expect(await phone.activate(code)).toBe('activated');
 });
 
 test('an unreadable keystore deletes nothing, and the foreground opens the store', async () => {

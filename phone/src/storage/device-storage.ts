@@ -74,7 +74,8 @@ export function createDeviceStorage({
     /** Rejects, and deletes nothing, if the keystore or the database cannot be read. */
     async restoreActivation(): Promise<Activation | 'locked' | 'not_activated'> {
       if (await secretStore.get(SECRET_KEYS.lockMarker)) {
-        await wipeLockedDevice();
+        // Keeps the secret of a new activation whose response was lost.
+        await wipeData();
         return 'locked';
       }
       const activation = await openActivation();
