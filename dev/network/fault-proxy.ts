@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request as sendRequest, type IncomingMessage, type ServerResponse } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { MediaRefusal } from '@glazeday/domain/api/media';
 import { HOST, PROJECT_ID, type Ports } from '../environment/addresses';
 import { startHttpServer } from '../environment/http-server';
 import type { Service } from '../environment/service-process';
@@ -10,6 +11,7 @@ export interface ProxiedRequest {
   service: 'auth' | 'firestore' | 'functions';
   method: string;
   url: string;
+  authorization: string | undefined;
   body: Buffer;
 }
 
@@ -17,6 +19,11 @@ export type Fault =
   | { type: 'drop_request' | 'truncate_request' | 'repeat_request' }
   | { type: 'drop_response' | 'truncate_response' | 'withhold_response' }
   | { type: 'delay'; requestMs: number; responseMs: number }
+  /** The client sees a failure, and the server gets the request `delayMs` later. */
+  | { type: 'late_request'; delayMs: number }
+  /** The request succeeds, and the server gets a copy `delayMs` later. */
+  | { type: 'late_copy'; delayMs: number }
+  | { type: 'expired_token' }
   | { type: 'captive_portal'; status: number };
 
 export type FaultSelector = (request: ProxiedRequest) => Fault | null | Promise<Fault | null>;
@@ -24,7 +31,15 @@ export type FaultSelector = (request: ProxiedRequest) => Fault | null | Promise<
 export interface FaultProxy extends Service {
   port: number;
   setFaultSelector(selector: FaultSelector): void;
+  /** Resolves when no request is running or waiting to be delivered late. */
+  waitUntilIdle(): Promise<void>;
 }
+
+/** The answers to an expired ID token in production, which the Firestore emulator would accept. */
+const EXPIRED_TOKEN_BODIES = {
+  firestore: { error: { code: 401, status: 'UNAUTHENTICATED', message: 'The token has expired' } },
+  media: { reason: 'unauthenticated', message: 'The token has expired' } satisfies MediaRefusal,
+};
 
 function getService(url: string): ProxiedRequest['service'] {
   if (url.startsWith(`/${PROJECT_ID}/`)) return 'functions';
@@ -38,12 +53,14 @@ function getFirstHalf(body: Buffer): Buffer {
 /** Serves the Auth, Firestore (REST) and Functions emulators on one port and injects faults. */
 export async function startFaultProxy(ports: Ports, listenPort = 0): Promise<FaultProxy> {
   let selectFault: FaultSelector = () => null;
+  const runningRequests = new Set<Promise<unknown>>();
 
   async function handleRequest(incoming: IncomingMessage, response: ServerResponse) {
     const { method = 'GET', url = '/', headers } = incoming;
+    const { authorization } = headers;
     const service = getService(url);
     const body = await buffer(incoming);
-    const fault = await selectFault({ service, method, url, body });
+    const fault = await selectFault({ service, method, url, authorization, body });
 
     function openUpstream() {
       return sendRequest({ host: HOST, port: ports[service], method, path: url, headers });
@@ -65,6 +82,13 @@ export async function startFaultProxy(ports: Ports, listenPort = 0): Promise<Fau
         return response
           .writeHead(fault.status, { 'content-type': 'text/html' })
           .end('<!doctype html><title>Guest Wi-Fi</title><h1>Sign in to continue</h1>');
+      case 'expired_token':
+        return response
+          .writeHead(401, { 'content-type': 'application/json' })
+          .end(JSON.stringify(EXPIRED_TOKEN_BODIES[service === 'firestore' ? service : 'media']));
+      case 'late_request':
+        response.destroy();
+        return sleep(fault.delayMs).then(forwardRequest);
       case 'repeat_request':
         await forwardRequest();
         break;
@@ -87,16 +111,23 @@ export async function startFaultProxy(ports: Ports, listenPort = 0): Promise<Fau
         await sleep(fault.responseMs);
     }
     response.writeHead(reply.status, reply.headers).end(reply.body);
+    if (fault?.type === 'late_copy') await sleep(fault.delayMs).then(forwardRequest);
   }
 
   const server = await startHttpServer((request, response) => {
-    handleRequest(request, response).catch(() => response.destroy());
+    const runningRequest = handleRequest(request, response)
+      .catch(() => response.destroy())
+      .finally(() => runningRequests.delete(runningRequest));
+    runningRequests.add(runningRequest);
   }, listenPort);
 
   return {
     ...server,
     setFaultSelector(selector) {
       selectFault = selector;
+    },
+    async waitUntilIdle() {
+      while (runningRequests.size > 0) await Promise.all(runningRequests);
     },
   };
 }

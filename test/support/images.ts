@@ -1,9 +1,7 @@
-import { createHash, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import sharp from 'sharp';
 
-export function computeSha256(content: Uint8Array | string) {
-  return createHash('sha256').update(content).digest('hex');
-}
+export { computeSha256 } from '../../functions/src/core/sha256';
 
 /** Draws a window on a wall of random colour, so that each call returns different bytes. */
 export function createJpeg(width = 640, height = 480) {
