@@ -76,8 +76,13 @@ export function createCaptureStore(jobId: string, dependencies: CaptureDependenc
         reportError(error);
         addProblem({ type: failureType });
       }
-      // The pending capture stays while drafts exist, so that their loss is reported too.
-      if (get().drafts.length === 0) await engine.setPendingCapture(null).catch(reportError);
+      if (engine.state.getState().phase !== 'active') {
+        // The device was locked meanwhile, and these files were written after its wipe.
+        get().drafts.forEach(removeDraft);
+      } else if (get().drafts.length === 0) {
+        // The pending capture stays while drafts exist, so that their loss is reported too.
+        await engine.setPendingCapture(null).catch(reportError);
+      }
       set({ isBusy: false, progress: null });
     }
 
