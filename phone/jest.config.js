@@ -21,7 +21,11 @@ function createProject(platform) {
   const [transformer, babelOptions] = transform['\\.[jt]sx?$'];
   const babelTransform = [
     transformer,
-    { ...babelOptions, configFile: path.join(__dirname, 'babel.config.js') },
+    {
+      ...babelOptions,
+      configFile: path.join(__dirname, 'babel.config.js'),
+      plugins: [path.join(__dirname, '../test/native/require-context-plugin.cjs')],
+    },
   ];
   return {
     preset: `jest-expo/${platform}`,

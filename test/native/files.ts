@@ -11,3 +11,7 @@ export function createCacheFile(directoryName, content = 'image') {
 export function clearFileSystem() {
   for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete();
 }
+
+export function createPickerAsset(overrides = {}) {
+  return { uri: createCacheFile('ImagePicker').uri, width: 4000, height: 3000, ...overrides };
+}

@@ -4,12 +4,6 @@ import { Platform } from 'react-native';
 import { initializeI18n } from '../i18n/i18n';
 import { DatePicker } from './DatePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.requireActual('react-native').View,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const getDialogOptions = () => jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0];
 
 const systemPicker = Platform.select({

@@ -24,7 +24,7 @@ export function WorkSummaryCard({ summary }: Pick<JobSnapshot, 'summary'>) {
   return (
     <Card label={t('signature.summary.label')}>
       <View className="gap-1">
-        <Text variant="heading">{summary.workDescription}</Text>
+        <Text variant="strong">{summary.workDescription}</Text>
         <Text color="ink-muted">{summary.address}</Text>
         <Text color="ink-muted">{[orderText, summary.date].filter(Boolean).join(' · ')}</Text>
         {summary.companyName !== '' && <Text color="ink-muted">{summary.companyName}</Text>}
