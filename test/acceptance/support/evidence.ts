@@ -1,4 +1,6 @@
 import { expect, type Page } from '@playwright/test';
+import { createLocalMediaStore } from '../../../dev/functions/local-media-store';
+import { MEDIA_DIRECTORY, readCollection } from '../../support/emulators';
 import { createJpeg } from '../../support/images';
 import { getButton } from './phone';
 
@@ -75,4 +77,14 @@ export async function signAcceptance(phone: Page, signerName = 'Petra Vogel') {
   await drawSignature(phone);
   await getButton(phone, /Save signature|Unterschrift speichern/).click();
   await expect(getSignaturePad(phone)).toBeHidden();
+}
+
+export async function waitForRecords(collection: string, count: number) {
+  await expect.poll(() => readCollection(collection)).toHaveLength(count);
+  return readCollection(collection);
+}
+
+export async function readStoredFile({ objectKey }) {
+  const file = await createLocalMediaStore(MEDIA_DIRECTORY).get(objectKey);
+  return Buffer.from(file.bytes);
 }
