@@ -17,7 +17,7 @@ async function checkFile(filePath: string) {
     if (otherSheets.length > 0) console.error(`Only the sheet "${sheet.name}" was checked.`);
     return parseSheet(sheet.cells, { country: COUNTRY });
   } catch (error) {
-    if (error instanceof ImportFileError) return { rows: [], problems: error.problems };
+    if (error instanceof ImportFileError) return { rows: [], problems: [error.problem] };
     throw error;
   }
 }

@@ -1,6 +1,6 @@
 import type { ImportField } from './columns';
 
-export type FileProblemCode =
+type FileProblemCode =
   | 'file_too_large'
   | 'too_many_rows'
   | 'unsupported_file_type'
@@ -43,9 +43,9 @@ export interface ImportProblem {
   value?: string;
 }
 
-/** Thrown for problems that prevent reading any row. */
+/** Thrown if the file cannot be split into cells. */
 export class ImportFileError extends Error {
-  constructor(readonly problems: ImportProblem[]) {
-    super(`The import file cannot be read: ${problems.map(({ code }) => code).join(', ')}`);
+  constructor(readonly problem: ImportProblem) {
+    super(`The import file cannot be read: ${problem.code}`);
   }
 }

@@ -5,7 +5,8 @@ export const queryKeys = {
   stepRules: ['stepRules'],
   unexportedJobs: ['unexportedJobs'],
   rangeJobs: ['rangeJobs'],
-  importPreview: (jobs: object[]) => ['importPreview', jobs],
+  // A string, because the default hash sorts the keys of up to 5,000 objects on every render.
+  importPreview: (jobs: object[]) => ['importPreview', JSON.stringify(jobs)],
   devices: ['devices'],
   deletionRequests: ['deletionRequests'],
   officeMembers: ['officeMembers'],

@@ -19,9 +19,9 @@ export interface VisitList {
 
 /** Sorts by date, but keeps the visits of one order together. */
 function sortVisitRows(rows: VisitRow[]): VisitRow[] {
-  const getStart = ({ visit }: VisitRow) => `${visit.date} ${visit.slotStart}`;
+  const getKey = ({ job, visit }: VisitRow) => `${visit.date} ${visit.slotStart} ${job.reference}`;
   const rowsByOrderId = new Map<string, VisitRow[]>();
-  for (const row of rows.toSorted((left, right) => getStart(left).localeCompare(getStart(right)))) {
+  for (const row of rows.toSorted((left, right) => getKey(left).localeCompare(getKey(right)))) {
     rowsByOrderId.set(row.job.orderId, [...(rowsByOrderId.get(row.job.orderId) ?? []), row]);
   }
   return [...rowsByOrderId.values()].flat();

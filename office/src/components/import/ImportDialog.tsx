@@ -25,6 +25,11 @@ export function ImportDialog({ onClose }: { onClose: () => void }) {
     },
   });
 
+  function readFile(file: File) {
+    importJobs.reset();
+    reader.mutate(file);
+  }
+
   async function downloadTemplate() {
     downloadFile(await createTemplate(), t('jobImport.templateFileName'));
   }
@@ -60,9 +65,11 @@ export function ImportDialog({ onClose }: { onClose: () => void }) {
       footer={footer}
       onClose={onClose}
     >
-      <FileDropZone file={reader.variables} isReading={reader.isPending} onChoose={reader.mutate} />
+      <FileDropZone file={reader.variables} isReading={reader.isPending} onChoose={readFile} />
       {reader.isIdle && <p className="text-ink-muted">{t('jobImport.columnsHint')}</p>}
-      {reader.error instanceof ImportFileError && <FileProblems problems={reader.error.problems} />}
+      {reader.error instanceof ImportFileError && (
+        <FileProblems problems={[reader.error.problem]} />
+      )}
       {reader.data && reader.data.length > 1 && (
         <SelectField
           label={t('jobImport.sheet')}

@@ -1,6 +1,7 @@
 import { Progress } from '@base-ui/react/progress';
 import { FileArchive } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { useBeforeUnload } from 'react-router';
 import type { ExportController } from '../../hooks/use-export';
 import { describeError } from '../../services/errors';
 import { ARCHIVE_SPLIT_MEGABYTES, type ExportProgress } from '../../services/export/run-export';
@@ -11,6 +12,7 @@ import { MissingFilesNotice } from './MissingFilesNotice';
 
 function ExportProgressBar({ progress }: { progress: ExportProgress | null }) {
   const { t } = useTranslation();
+  useBeforeUnload((event) => event.preventDefault());
   return (
     <Progress.Root
       value={progress?.archivedJobCount ?? 0}

@@ -34,6 +34,7 @@ export function useVisitColumns(): Column<VisitRow>[] {
     {
       id: 'reference',
       header: t('invoicing.columns.reference'),
+      className: 'min-w-32',
       renderCell: ({ job }) => (
         <div className="flex flex-wrap items-center gap-x-2 gap-y-1">
           <Link to={`/jobs/${job.id}`} className="text-link">
@@ -68,6 +69,7 @@ export function useVisitColumns(): Column<VisitRow>[] {
     {
       id: 'installer',
       header: t('invoicing.columns.installer'),
+      className: 'min-w-32',
       renderCell: ({ visit }) => getInstallerName(visit.installerId),
     },
     {

@@ -8,10 +8,14 @@ const BYTE_ORDER_MARK = '\uFEFF';
 
 export type ArchivedJob = Omit<JobBundle, 'entries'>;
 
-function createCsv(tables: CsvTable[]): Blob {
+function createTextEntry(name: string, text: string): Promise<ArchiveEntry> {
+  return createArchiveEntry(name, new TextEncoder().encode(text).buffer);
+}
+
+function createCsv(tables: CsvTable[]): string {
   const { header = [], delimiter } = tables[0] ?? {};
   const rows = [header, ...tables.flatMap((table) => table.rows)];
-  return new Blob([BYTE_ORDER_MARK, Papa.unparse(rows, { delimiter }), '\r\n']);
+  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { delimiter })}\r\n`;
 }
 
 function addReportColumn({ visitTable, paths }: ArchivedJob): CsvTable {
@@ -23,19 +27,24 @@ function addReportColumn({ visitTable, paths }: ArchivedJob): CsvTable {
 }
 
 async function* generateSummaryEntries(jobs: ArchivedJob[]) {
-  yield await createArchiveEntry('jobs.csv', createCsv(jobs.map(addReportColumn)));
+  yield await createTextEntry('jobs.csv', createCsv(jobs.map(addReportColumn)));
 
   const paneTables = jobs.map((job) => job.paneTable).filter((table) => table.rows.length > 0);
-  if (paneTables.length > 0) yield await createArchiveEntry('panes.csv', createCsv(paneTables));
+  if (paneTables.length > 0) yield await createTextEntry('panes.csv', createCsv(paneTables));
 
   const missingLines = jobs.flatMap((job) => job.missingPaths).map((path) => `${path}\n`);
   if (missingLines.length > 0)
-    yield await createArchiveEntry('MISSING-FILES.txt', new Blob(missingLines));
+    yield await createTextEntry('MISSING-FILES.txt', missingLines.join(''));
 }
 
-/** The format that `sha256sum --check` reads. */
-function formatChecksumLine({ name, sha256 }: ArchiveEntry): string {
-  return `${sha256}  ${name}\n`;
+/** Passes `entries` through, then lists their hashes in the format of `sha256sum --check`. */
+async function* appendChecksumFile(entries: AsyncIterable<ArchiveEntry>) {
+  const lines: string[] = [];
+  for await (const entry of entries) {
+    lines.push(`${entry.sha256}  ${entry.name}\n`);
+    yield entry;
+  }
+  yield { name: 'SHA256SUMS.txt', input: lines.join('') };
 }
 
 /** Streams `bundles` into a ZIP, so that each job's files are released once they are written. */
@@ -43,19 +52,13 @@ export async function createArchive(bundles: AsyncIterable<JobBundle>) {
   const jobs: ArchivedJob[] = [];
 
   async function* generateEntries() {
-    const checksumLines: string[] = [];
     for await (const { entries, ...job } of bundles) {
       jobs.push(job);
-      checksumLines.push(...entries.map(formatChecksumLine));
       yield* entries;
     }
-    for await (const entry of generateSummaryEntries(jobs)) {
-      checksumLines.push(formatChecksumLine(entry));
-      yield entry;
-    }
-    yield { name: 'SHA256SUMS.txt', input: new Blob(checksumLines) };
+    yield* generateSummaryEntries(jobs);
   }
 
-  const content = await downloadZip(generateEntries()).blob();
+  const content = await downloadZip(appendChecksumFile(generateEntries())).blob();
   return { content, jobs };
 }

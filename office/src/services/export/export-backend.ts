@@ -1,17 +1,17 @@
 import { parseRefusal } from '@glazeday/domain/api/errors';
 import type { ExportJobRequest, JobExport } from '@glazeday/domain/commands/export';
 import pRetry from 'p-retry';
-import { HttpError } from '../backend';
-import { fetchMedia } from '../media';
+import { fetchFunction, HttpError } from '../backend';
 import { callFunction, runOfficeCommand } from '../office-commands';
 import type { ExportBackend } from './job-bundle';
 
 /** A month takes thousands of requests, so a single failure must not end the export. */
 const RETRY_COUNT = 2;
 
-async function fetchOriginal(recordId: string, signal?: AbortSignal): Promise<Blob | null> {
+async function fetchOriginal(recordId: string, signal?: AbortSignal): Promise<ArrayBuffer | null> {
   try {
-    return await fetchMedia(recordId, 'original', signal);
+    const response = await fetchFunction(`media/${recordId}?size=original`, { signal });
+    return await response.arrayBuffer();
   } catch (error) {
     if (error instanceof HttpError && error.status === 404) return null;
     throw error;

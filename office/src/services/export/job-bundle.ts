@@ -7,13 +7,14 @@ const DOWNLOAD_CONCURRENCY = 4;
 export interface ExportBackend {
   exportJob(jobId: string): Promise<JobExport>;
   /** Resolves to null if the media store does not have the file. */
-  fetchOriginal(recordId: string): Promise<Blob | null>;
+  fetchOriginal(recordId: string): Promise<ArrayBuffer | null>;
   markExported(jobs: JobSnapshot[]): Promise<{ pendingJobIds: string[] }>;
 }
 
 export interface ArchiveEntry {
   name: string;
-  input: Blob;
+  /** Not a Blob: the garbage collector ignores a Blob's size, so a month of them would pile up. */
+  input: ArrayBuffer;
   sha256: string;
 }
 
@@ -24,14 +25,15 @@ export interface JobBundle extends Pick<JobExport, 'visitTable' | 'paneTable' | 
   missingPaths: string[];
 }
 
-export async function createArchiveEntry(name: string, input: Blob): Promise<ArchiveEntry> {
-  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', await input.arrayBuffer()));
+export async function createArchiveEntry(name: string, input: ArrayBuffer): Promise<ArchiveEntry> {
+  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', input));
   const sha256 = Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
   return { name, input, sha256 };
 }
 
-function decodeBase64(text: string): Blob {
-  return new Blob([Uint8Array.from(atob(text), (character) => character.charCodeAt(0))]);
+function decodeBase64(text: string): ArrayBuffer {
+  const binaryText = atob(text);
+  return new Uint8Array(binaryText.length).map((_, index) => binaryText.charCodeAt(index)).buffer;
 }
 
 /** Returns null if the file is missing or differs from what the phone uploaded. */

@@ -37,7 +37,7 @@ function startExport(jobs, { backend: backendOverrides = {}, ...options } = {}) 
     },
     backend: {
       exportJob: async (jobId) => buildJobExport(jobId),
-      fetchOriginal: async () => new Blob(['photo']),
+      fetchOriginal: async () => new TextEncoder().encode('photo').buffer,
       async markExported(snapshots) {
         events.push(`mark ${snapshots.length}`);
         return { pendingJobIds: [] };
@@ -94,7 +94,7 @@ test('fetches only a few jobs ahead of the ZIP', async () => {
 
 test.each([
   ['missing', null],
-  ['damaged', new Blob(['other bytes'])],
+  ['damaged', new ArrayBuffer(5)],
 ])('names a %s file and does not mark its job', async (_, content) => {
   const { result, events, openFirstArchive } = startExport(buildJobs(1), {
     backend: { fetchOriginal: async () => content },

@@ -68,7 +68,7 @@ export async function runExport(
       yield next.value;
       updateProgress({ archivedJobCount: progress.archivedJobCount + 1 });
 
-      byteCount += entries.reduce((sum, entry) => sum + entry.input.size, 0);
+      byteCount += entries.reduce((sum, entry) => sum + entry.input.byteLength, 0);
       const nextOrderDirectory = plannedPaths[progress.archivedJobCount]?.orderDirectory;
       if (byteCount >= splitByteCount && nextOrderDirectory !== paths.orderDirectory) return;
     }

@@ -122,13 +122,13 @@ test.each([
     () => zipSync({ 'sheet1.xml': new Uint8Array(21 * 1024 * 1024) }, { level: 1 }),
   ],
 ])('refuses a file with %s', async (code, name, createContent) => {
-  await expect(parseFile(createContent(), name)).rejects.toMatchObject({ problems: [{ code }] });
+  await expect(parseFile(createContent(), name)).rejects.toMatchObject({ problem: { code } });
 });
 
 test('names the row of an unclosed quotation mark', async () => {
   const csv = `${toCsv([buildSheetRecord()])}\nG-311,"Jonas`;
 
   await expect(parseFile(csv)).rejects.toMatchObject({
-    problems: [{ code: 'unbalanced_quotes', row: 3 }],
+    problem: { code: 'unbalanced_quotes', row: 3 },
   });
 });

@@ -22,7 +22,7 @@ function decodeText(bytes: ArrayBuffer): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new ImportFileError([{ code: 'unreadable_text' }]);
+    throw new ImportFileError({ code: 'unreadable_text' });
   }
 }
 
@@ -31,14 +31,14 @@ function parseCsv(text: string): Cell[][] {
   const delimiter = DELIMITERS.find((candidate) =>
     findHeader(Papa.parse<string[]>(text, { delimiter: candidate, preview: MAX_HEADER_ROW }).data),
   );
-  if (!delimiter) throw new ImportFileError([{ code: 'no_header' }]);
+  if (!delimiter) throw new ImportFileError({ code: 'no_header' });
 
   const {
     data,
     errors: [quoteError],
   } = Papa.parse<string[]>(text, { delimiter });
   if (quoteError) {
-    throw new ImportFileError([{ code: 'unbalanced_quotes', row: (quoteError.row ?? 0) + 1 }]);
+    throw new ImportFileError({ code: 'unbalanced_quotes', row: (quoteError.row ?? 0) + 1 });
   }
   return data;
 }
@@ -62,9 +62,9 @@ async function parseWorkbook(bytes: ArrayBuffer): Promise<Sheet[]> {
       return sheets.map(({ sheet, data }) => ({ name: sheet, cells: data }));
     }
   } catch {
-    throw new ImportFileError([{ code: 'unreadable_workbook' }]);
+    throw new ImportFileError({ code: 'unreadable_workbook' });
   }
-  throw new ImportFileError([{ code: 'too_many_rows' }]);
+  throw new ImportFileError({ code: 'too_many_rows' });
 }
 
 /** Returns the sheets of `file` that have a job header, or throws an ImportFileError. */
@@ -72,9 +72,9 @@ export async function readSheets(file: File): Promise<[Sheet, ...Sheet[]]> {
   const extension = IMPORT_FILE_EXTENSIONS.find((suffix) =>
     file.name.toLowerCase().endsWith(suffix),
   );
-  if (!extension) throw new ImportFileError([{ code: 'unsupported_file_type' }]);
+  if (!extension) throw new ImportFileError({ code: 'unsupported_file_type' });
   if (file.size > MAX_IMPORT_MEGABYTES * MEGABYTE)
-    throw new ImportFileError([{ code: 'file_too_large' }]);
+    throw new ImportFileError({ code: 'file_too_large' });
 
   const bytes = await file.arrayBuffer();
   if (extension !== '.xlsx') {
@@ -83,6 +83,6 @@ export async function readSheets(file: File): Promise<[Sheet, ...Sheet[]]> {
   const [firstSheet, ...otherSheets] = (await parseWorkbook(bytes)).filter(({ cells }) =>
     findHeader(cells),
   );
-  if (!firstSheet) throw new ImportFileError([{ code: 'no_header' }]);
+  if (!firstSheet) throw new ImportFileError({ code: 'no_header' });
   return [firstSheet, ...otherSheets];
 }
