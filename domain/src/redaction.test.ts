@@ -27,3 +27,9 @@ test('matches regular expression characters in a name literally', () => {
 
   expect(redact('J. (Van 2 and Jo (Van 2')).toBe('[…] and Jo (Van 2');
 });
+
+test('keeps an ordinary word that equals a one-word name', () => {
+  const redact = createRedactor({ displayName: 'Keller', email: null, mobile: null }, 'DE');
+
+  expect(redact('Fenster im Keller')).toBe('Fenster im Keller');
+});

@@ -7,14 +7,15 @@ export type Redactor = (text: string) => string;
 
 /**
  * Returns a function that replaces the person's full name, e-mail address and mobile number in free
- * text. A part of the name stays, because it may be a customer's name or a word such as "Keller".
+ * text. A single name stays, because it may be a customer's or an ordinary word such as "Keller".
  */
 export function createRedactor(
   person: Pick<Installer, 'displayName' | 'email' | 'mobile'>,
   country: string,
 ): Redactor {
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  const patterns = [person.email, person.displayName].flatMap((phrase) =>
+  const fullName = /\s/.test(person.displayName) ? person.displayName : null;
+  const patterns = [person.email, fullName].flatMap((phrase) =>
     phrase ? createPhrasePattern(phrase) : [],
   );
 

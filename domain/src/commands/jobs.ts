@@ -11,13 +11,16 @@ import { MAX_WORK_DESCRIPTION_LENGTH } from '../signature';
 import { jobStatusSchema } from '../statuses';
 import { createPhoneSchema } from './phone-field';
 
+/** A date input reads the typed year "27" as 0027, which would hide the job from every day. */
+const jobDateSchema = dateSchema.startsWith('20', 'invalid_date');
+
 /** The job fields that the office edits. `country` is the company's, for national phone numbers. */
 export function createJobFieldsSchema(country: string) {
   return z
     .object({
       reference: createRequiredTextSchema(40),
       installerId: idSchema,
-      date: dateSchema,
+      date: jobDateSchema,
       slotStart: timeSchema,
       slotEnd: timeSchema,
       street: createRequiredTextSchema(120),

@@ -84,6 +84,14 @@ describe('createJob', () => {
     );
   });
 
+  test('refuses a year that was typed with two digits', async ({ runCommand, installer }) => {
+    const fields = buildJobFields(installer.id, { date: '0027-03-01' });
+
+    await expect(runCommand('createJob', { jobId, fields })).rejects.toMatchObject(
+      buildRefusal('invalid_input', { 'fields.date': 'invalid_date' }),
+    );
+  });
+
   test('refuses an inactive installer', async ({ runCommand }) => {
     const installer = await seedInstaller({ active: false });
 
