@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { DeleteInstallerDialog } from '../components/installers/DeleteInstallerDialog';
 import { DeletionRequests } from '../components/installers/DeletionRequests';
 import { InstallerDialog } from '../components/installers/InstallerDialog';
-import { InstallerTable } from '../components/installers/InstallerTable';
+import { InstallerList } from '../components/installers/InstallerList';
 import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
 import { PageHeader } from '../components/ui/PageHeader';
 
 export function InstallersPage() {
@@ -27,7 +28,9 @@ export function InstallersPage() {
         }
       />
       <DeletionRequests onReview={setInstallerToDelete} />
-      <InstallerTable onEdit={setInstallerToEdit} onDelete={setInstallerToDelete} />
+      <Card isFlush>
+        <InstallerList onEdit={setInstallerToEdit} onDelete={setInstallerToDelete} />
+      </Card>
       {isCreating && <InstallerDialog onClose={() => setIsCreating(false)} />}
       {installerToEdit && (
         <InstallerDialog installer={installerToEdit} onClose={() => setInstallerToEdit(null)} />

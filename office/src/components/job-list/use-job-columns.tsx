@@ -30,9 +30,12 @@ export function useJobColumns(onEdit: (job: Job) => void): Column<Job>[] {
       header: t('jobForm.fields.reference'),
       className: 'min-w-28 wrap-anywhere',
       renderCell: (job) => (
-        <Link to={`/jobs/${job.id}`} className="text-link after:absolute after:inset-0">
-          {job.reference}
-        </Link>
+        <div className="flex flex-col items-start gap-1">
+          <Link to={`/jobs/${job.id}`} className="text-link after:absolute after:inset-0">
+            {job.reference}
+          </Link>
+          <PriorityPill priority={job.priority} />
+        </div>
       ),
     },
     {
@@ -62,12 +65,7 @@ export function useJobColumns(onEdit: (job: Job) => void): Column<Job>[] {
     {
       id: 'status',
       header: t('jobList.columns.status'),
-      renderCell: (job) => (
-        <div className="flex flex-wrap gap-1.5">
-          <StatusPill status={job.status} />
-          <PriorityPill priority={job.priority} />
-        </div>
-      ),
+      renderCell: (job) => <StatusPill status={job.status} />,
     },
     {
       id: 'edit',

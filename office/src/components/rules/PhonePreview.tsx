@@ -17,7 +17,7 @@ export function PhonePreview({ rules, status }: PhonePreviewProps) {
   return (
     <section
       aria-label={t('rules.preview.title')}
-      className="mx-auto flex min-h-112 w-64 flex-col overflow-hidden rounded-4xl border-6 border-chrome bg-ground"
+      className="mx-auto flex min-h-112 w-64 flex-col overflow-hidden rounded-4xl bg-ground p-1 outline-6 -outline-offset-6 outline-chrome"
     >
       <div className="surface-chrome space-y-2 rounded-b-2xl px-3 pt-5 pb-4">
         <h2 className="text-base font-semibold">{t('rules.preview.title')}</h2>

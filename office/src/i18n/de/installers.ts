@@ -5,11 +5,6 @@ export const installers: typeof en.installers = {
   description:
     'Monteure haben kein Passwort. Ein Code aus dem Büro schaltet jedes Telefon einmalig frei.',
   inactive: 'Inaktiv',
-  columns: {
-    installer: 'Monteur',
-    devices: 'Geräte',
-    actions: 'Aktionen',
-  },
   empty: {
     title: 'Noch keine Monteure',
     description:

@@ -2,11 +2,6 @@ export const installers = {
   title: 'Installers',
   description: 'Installers have no password. A code from the office activates each phone once.',
   inactive: 'Inactive',
-  columns: {
-    installer: 'Installer',
-    devices: 'Devices',
-    actions: 'Actions',
-  },
   empty: {
     title: 'No installers yet',
     description: 'Add the first installer, then issue a code for their phone.',
