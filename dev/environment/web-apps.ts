@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { execa } from 'execa';
 import { createServer } from 'vite';
-import { HOST, type Ports } from './addresses';
+import { getOrigin, HOST, type Ports } from './addresses';
 import { getRuntimePath, REPOSITORY_ROOT } from './paths';
 import { startServiceProcess, type Service } from './service-process';
 
@@ -11,17 +11,39 @@ const EXPO_CLI = path.join(REPOSITORY_ROOT, 'node_modules/.bin/expo');
 
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-export function startPhoneDevServer(ports: Ports, signal: AbortSignal): Promise<Service> {
-  return startServiceProcess({
+/** Metro builds on the first request, which would otherwise leave the phone blank for a minute. */
+async function requestFirstBundle(ports: Ports, signal: AbortSignal): Promise<void> {
+  const origin = getOrigin(ports.phone);
+  const html = await (await fetch(origin, { signal })).text();
+  const bundlePath = /<script src="(.+?)"/.exec(html)?.[1];
+  if (!bundlePath) throw new Error(`The page at ${origin} has no script element`);
+  await (await fetch(origin + bundlePath, { signal })).arrayBuffer();
+}
+
+/** Resolves when the phone app is built. */
+export async function startPhoneDevServer(ports: Ports, signal: AbortSignal): Promise<Service> {
+  const metro = await startServiceProcess({
     name: 'Metro',
     command: EXPO_CLI,
     args: ['start', '--localhost', '--port', String(ports.phone)],
     cwd: PHONE_PROJECT,
-    env: { ...EXPO_ENVIRONMENT, NODE_OPTIONS: '--dns-result-order=ipv4first' },
+    env: {
+      ...EXPO_ENVIRONMENT,
+      // Otherwise Expo downloads the React Native DevTools, even in offline mode.
+      EXPO_UNSTABLE_HEADLESS: '1',
+      NODE_OPTIONS: '--dns-result-order=ipv4first',
+    },
     logPath: getRuntimePath(ports, 'metro.log'),
     readyPattern: /Waiting on http/,
     signal,
   });
+  try {
+    await requestFirstBundle(ports, signal);
+  } catch (error) {
+    await metro.stop();
+    throw error;
+  }
+  return metro;
 }
 
 export async function startOfficeDevServer(ports: Ports): Promise<Service> {
