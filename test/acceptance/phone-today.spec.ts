@@ -19,6 +19,13 @@ async function createJob(overrides) {
   return job;
 }
 
+async function startOfflineWithFakeClock(phone, jobOverrides) {
+  await phone.clock.install();
+  await startOnToday(phone, jobOverrides);
+  await setPhoneNetwork('offline');
+  await expect(getStatusPanel(phone)).toContainText('Offline');
+}
+
 test('check 2: a day without jobs says so', async ({ phone }) => {
   await startOnToday(phone, []);
 
@@ -45,14 +52,19 @@ test('check 3: an emergency with the latest slot is listed first with a red badg
 test('after midnight an unfinished job stays in view, marked as from yesterday', async ({
   phone,
 }) => {
-  await phone.clock.install();
-  await startOnToday(phone, [{ street: 'Open Road 1' }, { status: 'completed' }]);
-  await setPhoneNetwork('offline');
-  await expect(getStatusPanel(phone)).toContainText('Offline');
+  await startOfflineWithFakeClock(phone, [{ street: 'Open Road 1' }, { status: 'completed' }]);
 
   await phone.clock.fastForward('24:00:00');
 
   await expect(phone.getByTestId('job-card')).toHaveText([/From yesterday.*Open Road 1/]);
+});
+
+test('a day that no pull has covered is not shown as empty', async ({ phone }) => {
+  await startOfflineWithFakeClock(phone, []);
+
+  await phone.clock.fastForward('48:00:00');
+
+  await expect(getVisibleText(phone, 'Jobs not loaded yet')).toBeVisible();
 });
 
 test('a job for tomorrow can be read after an offline restart', async ({ phone }) => {

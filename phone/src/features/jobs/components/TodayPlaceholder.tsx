@@ -12,10 +12,11 @@ export function TodayPlaceholder() {
   const { t } = useTranslation();
   const jobs = useJobs();
   const sync = useSyncNow();
-  const needsNetwork = useEngineState((state) => state.isOffline && !state.hasPulled);
+  const isOffline = useEngineState((state) => state.isOffline);
+  const hasPulledToday = useEngineState((state) => state.hasPulled && state.hasPulledToday);
 
   if (jobs.isError) return <ErrorState onRetry={jobs.refetch} />;
-  if (jobs.data) {
+  if (jobs.data && hasPulledToday) {
     return (
       <EmptyState
         icon={CalendarCheck}
@@ -24,7 +25,7 @@ export function TodayPlaceholder() {
       />
     );
   }
-  if (!needsNetwork) return <LoadingState />;
+  if (hasPulledToday || !isOffline) return <LoadingState />;
   return (
     <EmptyState
       icon={CloudOff}
