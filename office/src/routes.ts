@@ -5,8 +5,15 @@ import { LoadingScreen } from './components/sign-in/LoadingScreen';
 import { ErrorPage } from './pages/ErrorPage';
 import { NotFoundPage } from './pages/NotFoundPage';
 
+/** Without this, the router renders nothing if the code of the first page fails to load. */
+function handleLoadError(error: unknown): ComponentType {
+  console.error(error);
+  return ErrorPage;
+}
+
 function definePage(path: string, loadComponent: () => Promise<ComponentType>): RouteObject {
-  return { path, lazy: { Component: loadComponent }, ErrorBoundary: ErrorPage };
+  const lazy = { Component: () => loadComponent().catch(handleLoadError) };
+  return { path, lazy, ErrorBoundary: ErrorPage };
 }
 
 export const routes: RouteObject[] = [

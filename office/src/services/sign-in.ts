@@ -14,7 +14,9 @@ const LINK_PARAMETERS = ['apiKey', 'continueUrl', 'lang', 'mode', 'oobCode'];
 const UNKNOWN_ACCOUNT_CODES = ['auth/admin-restricted-operation', 'auth/user-not-found'];
 
 export function isSignInLink(search: string): boolean {
-  return isSignInWithEmailLink(getAuth(), search);
+  // Firebase's parser throws on a stray percent sign, so other query strings must not reach it.
+  const hasCode = new URLSearchParams(search).has('oobCode');
+  return hasCode && isSignInWithEmailLink(getAuth(), location.origin + search);
 }
 
 export function removeLinkParameters(search: string): string {
