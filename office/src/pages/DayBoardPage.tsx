@@ -2,6 +2,7 @@ import type { JobFields } from '@glazeday/domain/commands/jobs';
 import { Plus } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AttentionLink } from '../components/attention/AttentionLink';
 import { AttentionPanel } from '../components/attention/AttentionPanel';
 import { DayBoard } from '../components/board/DayBoard';
 import { DayPicker } from '../components/board/DayPicker';
@@ -33,6 +34,7 @@ export function DayBoardPage() {
         }
       />
       <SetupChecklist />
+      <AttentionLink boardDate={date} />
       <div className="grid grid-cols-1 items-start gap-5 xl:grid-cols-[minmax(0,1fr)_20rem]">
         <DayBoard date={date} onCreateJob={setNewJobDefaults} />
         <AttentionPanel boardDate={date} />

@@ -4,6 +4,7 @@ import type { Job } from '@glazeday/domain/job';
 import { FOLLOW_UP_STATUSES } from '@glazeday/domain/statuses';
 import {
   CalendarClock,
+  CalendarPlus,
   Check,
   CircleSlash,
   ClockAlert,
@@ -21,7 +22,7 @@ import { useInstallerName } from '../../hooks/use-company';
 import { useCompanyClock } from '../../hooks/use-company-clock';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOfficeCommand } from '../../hooks/use-office-command';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { IconBadge, type IconBadgeProps } from '../ui/IconBadge';
 import { AlertDetails } from './AlertDetails';
 
@@ -42,14 +43,14 @@ function JobSummary({ job }: { job: Job }) {
   const { formatDate } = useFormatters();
   const isToday = job.date === useCompanyClock().date;
   return (
-    <>
+    <div>
       <Link to={`/jobs/${job.id}`} className="text-link block truncate py-0.5">
         {job.reference} · {job.street}
       </Link>
       <p className="text-xs text-ink-muted">
         {getInstallerName(job.installerId)} · {isToday ? formatSlot(job) : formatDate(job.date)}
       </p>
-    </>
+    </div>
   );
 }
 
@@ -61,39 +62,42 @@ interface AlertItemProps {
 
 export function AlertItem({ alert, isJobShown, onBookFollowUp }: AlertItemProps) {
   const { t } = useTranslation();
-  const subjectId = useId();
+  const titleId = useId();
+  const bodyId = useId();
   const markHandled = useOfficeCommand('markAlertHandled');
   const needsFollowUp = FOLLOW_UP_STATUSES.some((status) => status === alert.kind);
 
   return (
-    <li className="flex gap-3 px-4 py-3">
-      <IconBadge {...BADGES[alert.kind]} />
-      <div className="flex min-w-0 flex-1 flex-wrap items-center gap-x-4 gap-y-2">
-        <div className="min-w-0 flex-1 basis-80 space-y-1">
-          <div id={subjectId}>
-            <h3 className="font-semibold">{t(`attention.kinds.${alert.kind}`)}</h3>
-            {isJobShown && <JobSummary job={alert.job} />}
-          </div>
-          <AlertDetails alert={alert} />
-        </div>
-        <div className="flex flex-wrap gap-1.5">
-          {isJobShown && needsFollowUp && (
-            <Button size="sm" aria-describedby={subjectId} onClick={onBookFollowUp}>
-              {t('attention.bookFollowUp')}
-            </Button>
-          )}
+    <li className="px-4 py-3">
+      <div className="flex items-center gap-2.5">
+        <IconBadge {...BADGES[alert.kind]} />
+        <h3 id={titleId} className="min-w-0 flex-1 leading-tight font-semibold">
+          {t(`attention.kinds.${alert.kind}`)}
+        </h3>
+        <IconButton
+          label={t('attention.markHandled')}
+          icon={Check}
+          variant="secondary"
+          size="sm"
+          aria-describedby={`${titleId} ${bodyId}`}
+          isPending={markHandled.isPending}
+          onClick={() => markHandled.mutate(getDismissal(alert))}
+        />
+      </div>
+      <div id={bodyId} className="space-y-1 pl-10.5">
+        {isJobShown && <JobSummary job={alert.job} />}
+        <AlertDetails alert={alert} />
+        {isJobShown && needsFollowUp && (
           <Button
             variant="secondary"
             size="sm"
-            icon={Check}
-            aria-label={t('attention.markHandled')}
-            aria-describedby={subjectId}
-            isPending={markHandled.isPending}
-            onClick={() => markHandled.mutate(getDismissal(alert))}
+            icon={CalendarPlus}
+            className="mt-1"
+            onClick={onBookFollowUp}
           >
-            {t('attention.handled')}
+            {t('review.actions.bookFollowUp')}
           </Button>
-        </div>
+        )}
       </div>
     </li>
   );

@@ -18,7 +18,10 @@ export function AttentionPanel({ boardDate }: { boardDate: string }) {
       isFlush
       className="xl:sticky xl:top-20"
     >
-      <div className="relative rounded-b-xl xl:max-h-[calc(100dvh-15rem)] xl:overflow-y-auto">
+      <div
+        id="attention"
+        className="relative scroll-mt-4 rounded-b-xl xl:max-h-[calc(100dvh-15rem)] xl:overflow-y-auto"
+      >
         {isError && <ErrorState onRetry={retry} />}
         <AlertList alerts={alerts} isJobShown />
         {isPending && !hasAlerts && <ListSkeleton />}

@@ -33,16 +33,18 @@ function getSlotDefaults(date: string, hour: number | undefined): Partial<JobFie
 function HourLabels({ axis }: { axis: TimeAxis }) {
   return (
     <div aria-hidden className="ml-board-name flex text-xs text-ink-muted tabular-nums">
-      {axis.columns.map(({ hour, widthPercent }) => (
+      {axis.columns.map(({ hour, isIdle, widthPercent }) => (
         <div
           key={hour}
           className="@container border-l border-line/70 py-2"
           style={{ width: `${widthPercent}%` }}
         >
-          <span className="pl-px whitespace-nowrap @min-[2.5rem]:pl-1.5">
-            {formatHour(hour)}
-            <span className="hidden @min-[2.5rem]:inline">:00</span>
-          </span>
+          {!isIdle && (
+            <span className="pl-1.5 whitespace-nowrap">
+              {formatHour(hour)}
+              <span className="hidden @min-[2.5rem]:inline">:00</span>
+            </span>
+          )}
         </div>
       ))}
     </div>

@@ -1,11 +1,12 @@
 import type { Clock } from '@glazeday/domain/attention';
 import type { Job } from '@glazeday/domain/job';
-import { History, Plus } from 'lucide-react';
+import { cx } from 'class-variance-authority';
+import { Plus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useInstallerName } from '../../hooks/use-company';
 import { IconButton } from '../ui/Button';
-import { Pill } from '../ui/Pills';
 import type { BoardRow } from './board-rows';
+import { CarriedOverJob } from './CarriedOverJob';
 import { JobBlock } from './JobBlock';
 import { getBlockMinutes, type TimeAxis } from './time-axis';
 
@@ -29,8 +30,12 @@ function getBlockStyle(job: Job, laneIndex: number, axis: TimeAxis) {
 function HourCells({ axis, onSelect }: { axis: TimeAxis; onSelect?: (hour: number) => void }) {
   return (
     <div aria-hidden className="absolute inset-0 flex">
-      {axis.columns.map(({ hour, widthPercent }) => (
-        <div key={hour} className="border-l border-line/70" style={{ width: `${widthPercent}%` }}>
+      {axis.columns.map(({ hour, isIdle, widthPercent }) => (
+        <div
+          key={hour}
+          className={cx('border-l border-line/70', isIdle && 'bg-ground/70')}
+          style={{ width: `${widthPercent}%` }}
+        >
           {onSelect && (
             <div
               className="flex h-full cursor-pointer items-center justify-center bg-action-tint/60 text-action opacity-0 hover:opacity-100"
@@ -70,6 +75,9 @@ export function InstallerRow({ row, axis, now, isToday, onCreateJob }: Installer
         </div>
       </div>
       <div className="flex min-w-0 flex-1 flex-col">
+        {carriedOverJobs.map((job) => (
+          <CarriedOverJob key={job.id} job={job} isToday={isToday} />
+        ))}
         <div className="relative flex-1">
           <HourCells axis={axis} onSelect={installer.active ? onCreateJob : undefined} />
           <ul className="grid grid-cols-1 gap-y-1 py-2">
@@ -84,18 +92,6 @@ export function InstallerRow({ row, axis, now, isToday, onCreateJob }: Installer
             ))}
           </ul>
         </div>
-        {carriedOverJobs.length > 0 && (
-          <div className="z-10 flex flex-wrap items-center gap-2 border-t border-l border-dashed bg-card p-2">
-            <Pill tone="time" icon={History}>
-              {isToday ? t('board.openFromYesterday') : t('board.fromPreviousNight')}
-            </Pill>
-            {carriedOverJobs.map((job) => (
-              <div key={job.id} className="w-44">
-                <JobBlock job={job} now={now} />
-              </div>
-            ))}
-          </div>
-        )}
       </div>
     </div>
   );

@@ -17,15 +17,23 @@ function getBlockTone({ priority, status }: Job): Tone {
 
 export function JobBlock({ job, now }: { job: Job; now: Clock }) {
   const { t } = useTranslation();
+  const tone = getBlockTone(job);
   const isLate = getMinutesLate(job, now) !== null;
   const statusText = isLate ? t('board.late') : t(`common.status.${job.status}`);
-  const stateText =
-    job.priority === 'normal'
-      ? statusText
-      : `${t(`common.priority.${job.priority}`)} · ${statusText}`;
+  const priorityText = job.priority === 'normal' ? null : t(`common.priority.${job.priority}`);
+  // The line has room for one of the two; the icon always shows the priority.
+  const isStatusNotable = isLate || job.status !== 'scheduled';
+  const stateText = isStatusNotable ? statusText : (priorityText ?? statusText);
   const PriorityIcon = job.priority === 'normal' ? null : PRIORITY_ICONS[job.priority];
   // A short slot has no room for its texts, so the tooltip and the accessible name hold them all.
-  const details = [formatSlot(job), formatAddress(job), stateText, job.contactName, job.reference];
+  const details = [
+    formatSlot(job),
+    formatAddress(job),
+    priorityText,
+    statusText,
+    job.contactName,
+    job.reference,
+  ].filter(Boolean);
 
   return (
     <Link
@@ -34,7 +42,7 @@ export function JobBlock({ job, now }: { job: Job; now: Clock }) {
       aria-label={details.join(', ')}
       className={cx(
         '@container block overflow-hidden rounded-lg border border-current/25 py-1.5 text-xs hover:border-current hover:shadow-md',
-        TONE_CLASSES[getBlockTone(job)],
+        TONE_CLASSES[tone],
         job.status === 'cancelled' && 'border-dashed',
       )}
     >
@@ -44,7 +52,10 @@ export function JobBlock({ job, now }: { job: Job; now: Clock }) {
           <span className="hidden @min-[5.5rem]:inline">–{job.slotEnd}</span>
         </span>
         <span
-          className={cx('truncate font-semibold', job.status === 'cancelled' && 'line-through')}
+          className={cx(
+            'truncate font-semibold',
+            job.status === 'cancelled' ? 'line-through' : tone === 'neutral' && 'text-ink',
+          )}
         >
           {job.street}
         </span>

@@ -6,7 +6,7 @@ const HOURS_PER_DAY = 24;
 const WORKDAY_HOURS = { start: 8, end: 17 };
 
 /** Empty hours outside the workday are narrow, so that a night job fits beside the day's jobs. */
-const IDLE_HOUR_WEIGHT = 0.35;
+const IDLE_HOUR_WEIGHT = 0.2;
 
 /** A shorter slot is drawn with this length, so that it can be read and clicked. */
 const MIN_BLOCK_MINUTES = 45;
@@ -14,6 +14,7 @@ const MIN_BLOCK_MINUTES = 45;
 export interface HourColumn {
   /** Hours since the start of the day; 24 and above belong to a night slot's next morning. */
   hour: number;
+  isIdle: boolean;
   widthPercent: number;
 }
 
@@ -54,11 +55,12 @@ export function createTimeAxis(date: string, jobs: readonly Job[]): TimeAxis {
   const endHour = Math.max(WORKDAY_HOURS.end + 1, ...slotHours.map(({ end }) => end));
   const hours = Array.from({ length: endHour - firstHour }, (_, index) => firstHour + index);
 
-  const getWeight = (hour: number) =>
-    busyHours.some(({ start, end }) => start <= hour && hour < end) ? 1 : IDLE_HOUR_WEIGHT;
+  const isIdle = (hour: number) => !busyHours.some(({ start, end }) => start <= hour && hour < end);
+  const getWeight = (hour: number) => (isIdle(hour) ? IDLE_HOUR_WEIGHT : 1);
   const totalWeight = sumValues(hours.map(getWeight));
   const columns = hours.map((hour) => ({
     hour,
+    isIdle: isIdle(hour),
     widthPercent: (100 * getWeight(hour)) / totalWeight,
   }));
 

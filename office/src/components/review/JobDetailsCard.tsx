@@ -28,7 +28,7 @@ export function JobDetailsCard({ job }: { job: Job }) {
           </Link>
           <p className="tabular-nums">{formatSlot(job)}</p>
         </DetailRow>
-        <DetailRow label={t('review.fields.installerId')}>
+        <DetailRow label={t('jobForm.fields.installerId')}>
           <p>{getInstallerName(job.installerId)}</p>
           <InstallerPhoneLink installerId={job.installerId} />
           {job.deliveredAt && (
@@ -40,12 +40,12 @@ export function JobDetailsCard({ job }: { job: Job }) {
         <DetailRow
           label={t('review.details.site')}
         >{`${job.street}\n${job.postcode} ${job.city}`}</DetailRow>
-        <DetailRow label={t('review.fields.contactName')}>
+        <DetailRow label={t('review.details.contact')}>
           <p>{job.contactName}</p>
           {job.contactPhone && <PhoneLink phoneNumber={job.contactPhone} />}
         </DetailRow>
-        <DetailRow label={t('review.fields.workDescription')}>{job.workDescription}</DetailRow>
-        <DetailRow label={t('review.fields.notes')}>{job.notes}</DetailRow>
+        <DetailRow label={t('jobForm.fields.workDescription')}>{job.workDescription}</DetailRow>
+        <DetailRow label={t('jobForm.fields.notes')}>{job.notes}</DetailRow>
         <DetailRow label={t('review.details.invoicing')}>{invoicingLines.join('\n')}</DetailRow>
       </dl>
     </Card>

@@ -67,9 +67,10 @@ function ChangeList({ changes }: { changes: readonly FieldChange[] }) {
   return DISPLAYED_FIELDS.map((field) => {
     const change = changes.find((candidate) => candidate.field === field);
     if (!change) return null;
+    const label = field === 'status' ? t('review.details.status') : t(`jobForm.fields.${field}`);
     return (
       <p key={field}>
-        <span className="font-medium">{t(`review.fields.${field}`)}:</span>{' '}
+        <span className="font-medium">{label}:</span>{' '}
         <del className="text-ink-muted">{formatValue(field, change.from)}</del> →{' '}
         <ins className="no-underline">{formatValue(field, change.to)}</ins>
       </p>

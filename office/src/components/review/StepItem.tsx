@@ -42,7 +42,7 @@ export function StepItem({ job, feedback }: { job: Job; feedback: Feedback }) {
       )}
       {feedback.panes.length > 0 && <PanesTable panes={feedback.panes} />}
       {feedback.note && <NoteQuote text={feedback.note} />}
-      {feedback.note && (
+      {feedback.note && !isRejected && (
         <ExclusionSwitch
           label={t('review.timeline.excludeNote')}
           job={job}

@@ -1,5 +1,7 @@
 export const attention = {
   title: 'Handlungsbedarf',
+  itemCount_one: '{{count}} Punkt mit Handlungsbedarf',
+  itemCount_other: '{{count}} Punkte mit Handlungsbedarf',
   empty: {
     title: 'Kein Handlungsbedarf',
     description: 'Verspätungen, Überschneidungen und gemeldete Probleme erscheinen hier.',
@@ -16,13 +18,11 @@ export const attention = {
     follow_up: 'Folgetermin zu buchen',
     reservations: 'Abnahme unter Vorbehalt',
   },
-  callInstaller: 'Rufen Sie den Monteur zur Sicherheit an.',
+  callInstaller: 'Bitte rufen Sie den Monteur an.',
   lateBy: 'Seit {{duration}} keine Ankunft gemeldet.',
   noArrival: 'Es wurde keine Ankunft gemeldet.',
   noResult: 'Der Monteur kam an, hat aber kein Ergebnis gemeldet.',
   overlapsWith: 'Überschneidung mit {{reference}}, {{slot}}.',
   reportedStep: '„{{step}}“ hat den Status nicht geändert.',
-  bookFollowUp: 'Termin buchen',
-  handled: 'Geklärt',
   markHandled: 'Als geklärt markieren',
 };

@@ -1,5 +1,7 @@
 export const attention = {
   title: 'Needs attention',
+  itemCount_one: '{{count}} item needs attention',
+  itemCount_other: '{{count}} items need attention',
   empty: {
     title: 'Nothing needs attention',
     description: 'Late arrivals, overlaps and problems reported from the site appear here.',
@@ -22,7 +24,5 @@ export const attention = {
   noResult: 'The installer arrived but reported no result.',
   overlapsWith: 'Overlaps {{reference}}, {{slot}}.',
   reportedStep: '“{{step}}” did not change the status.',
-  bookFollowUp: 'Book follow-up',
-  handled: 'Handled',
   markHandled: 'Mark as handled',
 };
