@@ -12,7 +12,10 @@ export async function captureSignature(viewRef: RefObject<View | null>): Promise
     // iOS's default renderer can fail for a view that is scrolled off the screen.
     useRenderInContext: true,
   });
-  const image = await ImageManipulator.manipulate(dataUri).renderAsync();
+  const context = ImageManipulator.manipulate(dataUri);
+  const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
+  image.release();
+  context.release();
   return uri;
 }
