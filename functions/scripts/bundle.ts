@@ -24,10 +24,12 @@ export async function bundleFunctions(
   outputDirectory: string,
 ): Promise<{ path: string; text: string }[]> {
   const { outputFiles } = await build({
-    entryPoints: [entryPath],
+    entryPoints: { index: entryPath },
     absWorkingDir: path.resolve(import.meta.dirname, '..'),
-    outfile: path.join(outputDirectory, 'index.js'),
+    outdir: outputDirectory,
     bundle: true,
+    // Without it, the dependencies of a dynamically imported module load at every cold start.
+    splitting: true,
     platform: 'node',
     format: 'esm',
     external: Object.keys(manifest.dependencies),
