@@ -37,7 +37,7 @@ export async function createSoakPhone(installerId: string, random: Random, count
   }
 
   async function ensureStarted() {
-    if ((await runUnlessKilled(phone.start)) === 'killed') await ensureStarted();
+    while (phone.getState().phase === 'starting') await runUnlessKilled(phone.start);
   }
 
   /** Enters one code until it works: neither a lost reply nor a kill may use it up. */
