@@ -1,3 +1,4 @@
+import { jobLabels } from '@glazeday/domain/labels/de';
 import type { en } from './en';
 
 export const de: typeof en = {
@@ -51,23 +52,7 @@ export const de: typeof en = {
     exportedAt: 'Bereits exportiert',
     result: 'Ergebnis',
   },
-  status: {
-    scheduled: 'Geplant',
-    on_site: 'Vor Ort',
-    completed: 'Erledigt',
-    follow_up: 'Folgetermin',
-    customer_absent: 'Nicht angetroffen',
-    measure_issue: 'Maßabweichung',
-    cancelled: 'Storniert',
-  },
-  step: {
-    arrived: 'Angekommen',
-    completed: 'Erledigt',
-    follow_up: 'Folgetermin',
-    customer_absent: 'Kunde nicht angetroffen',
-    measure_differs: 'Maße weichen ab',
-  },
-  priority: { normal: 'Normal', urgent: 'Dringend', emergency: 'Notdienst' },
+  ...jobLabels,
   category: { damage: 'Schaden', installation: 'Montage' },
   acceptance: { accepted: 'Abgenommen', with_reservations: 'Abgenommen unter Vorbehalt' },
   signerRole: {

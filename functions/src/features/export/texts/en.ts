@@ -1,3 +1,5 @@
+import { jobLabels } from '@glazeday/domain/labels/en';
+
 export const en = {
   title: 'Job report',
   createdOn: 'Created on {{date}}',
@@ -49,23 +51,7 @@ export const en = {
     exportedAt: 'Exported before',
     result: 'Result',
   },
-  status: {
-    scheduled: 'Scheduled',
-    on_site: 'On site',
-    completed: 'Completed',
-    follow_up: 'Follow-up',
-    customer_absent: 'Customer absent',
-    measure_issue: 'Measuring issue',
-    cancelled: 'Cancelled',
-  },
-  step: {
-    arrived: 'Arrived',
-    completed: 'Completed',
-    follow_up: 'Follow-up appointment',
-    customer_absent: 'Customer not found',
-    measure_differs: 'Measurements differ',
-  },
-  priority: { normal: 'Normal', urgent: 'Urgent', emergency: 'Emergency' },
+  ...jobLabels,
   category: { damage: 'Damage', installation: 'Installation' },
   acceptance: { accepted: 'Accepted', with_reservations: 'Accepted with reservations' },
   signerRole: {
