@@ -3,6 +3,7 @@ import { X } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useInstallers } from '../../hooks/use-company';
 import { useJobFilters } from '../../hooks/use-job-filters';
+import { InstallerOptions } from '../jobs/InstallerOptions';
 import { Button } from '../ui/Button';
 import { SelectField } from '../ui/Fields';
 import { DebouncedField } from './DebouncedField';
@@ -34,11 +35,7 @@ export function JobFilterBar() {
         onChange={(event) => setFilter('installer', event.target.value)}
       >
         <option value="">{t('jobList.filters.all')}</option>
-        {installers?.map(({ id, displayName }) => (
-          <option key={id} value={id}>
-            {displayName || t('common.deletedInstaller')}
-          </option>
-        ))}
+        <InstallerOptions installers={installers} />
       </SelectField>
       <SelectField
         className="flex-1 basis-36"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useInstallers } from '../../hooks/use-company';
 import { SelectField, TextAreaField, TextField } from '../ui/Fields';
 import { BookedSlots } from './BookedSlots';
+import { InstallerOptions } from './InstallerOptions';
 
 const SECTION_CLASSES =
   'grid grid-cols-2 gap-x-4 gap-y-3 py-4 first:pt-0 last:pb-0 sm:grid-cols-12';
@@ -58,11 +59,7 @@ export function JobFormFields({ jobId, form }: JobFormFieldsProps) {
           {...bindField('installerId')}
         >
           <option value="">{t('jobForm.chooseInstaller')}</option>
-          {installers?.map(({ id, displayName }) => (
-            <option key={id} value={id}>
-              {displayName || t('common.deletedInstaller')}
-            </option>
-          ))}
+          <InstallerOptions installers={installers} />
         </SelectField>
         <TextField className="col-span-2 sm:col-span-6" type="date" {...bindField('date')} />
         <TextField className="sm:col-span-3" type="time" {...bindField('slotStart')} />
