@@ -1,7 +1,7 @@
 import type { Job } from '@glazeday/domain/job';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { downloadFile } from '../services/downloads';
+import { downloadStream } from '../services/downloads';
 import type { ArchivedJob } from '../services/export/create-archive';
 import { createExportBackend } from '../services/export/export-backend';
 import { fetchWholeOrders } from '../services/export/invoicing-queries';
@@ -32,7 +32,7 @@ export function useExport() {
         name,
         backend,
         signal,
-        saveFile: downloadFile,
+        saveFile: downloadStream,
         onProgress: setProgress,
       });
     },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useBeforeUnload } from 'react-router';
 import type { ExportController } from '../../hooks/use-export';
 import { describeError } from '../../services/errors';
-import { ARCHIVE_SPLIT_MEGABYTES, type ExportProgress } from '../../services/export/run-export';
+import type { ExportProgress } from '../../services/export/run-export';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
@@ -30,9 +30,7 @@ function ExportProgressBar({ progress }: { progress: ExportProgress | null }) {
       <Progress.Track className="h-2 overflow-hidden rounded-full bg-line motion-safe:animate-pulse">
         <Progress.Indicator className="min-w-2 rounded-full bg-action transition-[width]" />
       </Progress.Track>
-      <p className="text-ink-muted">
-        {t('invoicing.dialog.keepOpen', { megabytes: ARCHIVE_SPLIT_MEGABYTES })}
-      </p>
+      <p className="text-ink-muted">{t('invoicing.dialog.keepOpen')}</p>
     </Progress.Root>
   );
 }
@@ -60,7 +58,14 @@ export function ExportDialog({ controller }: { controller: ExportController }) {
     <Dialog title={t(`invoicing.dialog.title.${mutation.status}`)} footer={footer} onClose={close}>
       {mutation.isPending && <ExportProgressBar progress={progress} />}
       {error && (
-        <Notice tone="danger" title={describeError(error)}>
+        <Notice
+          tone="danger"
+          title={
+            error instanceof DOMException
+              ? t('invoicing.dialog.storageFailed')
+              : describeError(error)
+          }
+        >
           {t('invoicing.dialog.failedHint')}
         </Notice>
       )}
@@ -80,15 +85,15 @@ export function ExportDialog({ controller }: { controller: ExportController }) {
           {t('invoicing.dialog.pending', { count: result.pendingJobCount })}
         </Notice>
       )}
-      {progress?.savedFileNames.map((fileName) => (
-        <div key={fileName} className="flex items-center gap-3 rounded-lg border px-4 py-3">
+      {result && (
+        <div className="flex items-center gap-3 rounded-lg border px-4 py-3">
           <FileArchive className="size-5 shrink-0 text-action" />
           <div className="min-w-0">
-            <p className="font-medium">{fileName}</p>
+            <p className="font-medium">{result.fileName}</p>
             <p className="text-xs text-ink-muted">{t('invoicing.dialog.downloaded')}</p>
           </div>
         </div>
-      ))}
+      )}
     </Dialog>
   );
 }

@@ -46,7 +46,7 @@ export const invoicing = {
     progress_one: '{{doneCount, number}} von {{count, number}} Auftrag',
     progress_other: '{{doneCount, number}} von {{count, number}} Aufträgen',
     keepOpen:
-      'Lassen Sie diesen Tab geöffnet. Ein Export über {{megabytes}} MB wird auf mehrere ZIP-Dateien verteilt; erlauben Sie mehrere Downloads, falls Ihr Browser nachfragt.',
+      'Lassen Sie diesen Tab geöffnet. Der Download beginnt, sobald die ZIP-Datei fertig ist.',
     exported_one: '{{count, number}} Auftrag exportiert',
     exported_other: '{{count, number}} Aufträge exportiert',
     verified: 'Alle Fotos und Unterschriften stimmen mit den gesendeten Originalen überein.',
@@ -55,8 +55,10 @@ export const invoicing = {
       '{{count, number}} Auftrag läuft noch oder erhält noch Dokumente. Er erscheint für einen weiteren Export unter „Bereit zur Abrechnung“.',
     pending_other:
       '{{count, number}} Aufträge laufen noch oder erhalten noch Dokumente. Sie erscheinen für einen weiteren Export unter „Bereit zur Abrechnung“.',
+    storageFailed:
+      'Der Browser konnte die ZIP-Datei nicht speichern. Geben Sie Speicherplatz frei und verwenden Sie kein privates Fenster.',
     failedHint:
-      'Nur Aufträge in einer fertigen ZIP-Datei gelten als exportiert. Die übrigen bleiben unter „Bereit zur Abrechnung“.',
+      'Aufträge gelten erst mit der fertigen ZIP-Datei als exportiert. Bis dahin bleiben sie unter „Bereit zur Abrechnung“.',
     done: 'Fertig',
   },
   missing: {

@@ -44,8 +44,7 @@ export const invoicing = {
     preparing: 'Collecting the jobs…',
     progress_one: '{{doneCount, number}} of {{count, number}} job',
     progress_other: '{{doneCount, number}} of {{count, number}} jobs',
-    keepOpen:
-      'Keep this tab open. An export of over {{megabytes}} MB comes as several ZIP files; allow multiple downloads if your browser asks.',
+    keepOpen: 'Keep this tab open. The download starts when the ZIP is complete.',
     exported_one: '{{count, number}} job exported',
     exported_other: '{{count, number}} jobs exported',
     verified: 'Every photo and signature matches what the phone sent.',
@@ -54,8 +53,10 @@ export const invoicing = {
       '{{count, number}} job is still in progress or receiving documents. It will be under “Ready to invoice” for another export.',
     pending_other:
       '{{count, number}} jobs are still in progress or receiving documents. They will be under “Ready to invoice” for another export.',
+    storageFailed:
+      'The browser could not store the ZIP. Free some disk space, and do not use a private window.',
     failedHint:
-      'Only jobs in a finished ZIP count as exported. The others stay under “Ready to invoice”.',
+      'Jobs count as exported only once their ZIP is complete. Until then they stay under “Ready to invoice”.',
     done: 'Done',
   },
   missing: {

@@ -1,5 +1,5 @@
 import type { CsvTable } from '@glazeday/domain/commands/export';
-import { downloadZip } from 'client-zip';
+import { makeZip } from 'client-zip';
 import Papa from 'papaparse';
 import { createArchiveEntry, type ArchiveEntry, type JobBundle } from './job-bundle';
 
@@ -26,7 +26,7 @@ function addReportColumn({ visitTable, paths }: ArchivedJob): CsvTable {
   };
 }
 
-async function* generateSummaryEntries(jobs: ArchivedJob[]) {
+export async function* generateSummaryEntries(jobs: ArchivedJob[]) {
   yield await createTextEntry('jobs.csv', createCsv(jobs.map(addReportColumn)));
 
   const paneTables = jobs.map((job) => job.paneTable).filter((table) => table.rows.length > 0);
@@ -47,18 +47,6 @@ async function* appendChecksumFile(entries: AsyncIterable<ArchiveEntry>) {
   yield { name: 'SHA256SUMS.txt', input: lines.join('') };
 }
 
-/** Streams `bundles` into a ZIP, so that each job's files are released once they are written. */
-export async function createArchive(bundles: AsyncIterable<JobBundle>) {
-  const jobs: ArchivedJob[] = [];
-
-  async function* generateEntries() {
-    for await (const { entries, ...job } of bundles) {
-      jobs.push(job);
-      yield* entries;
-    }
-    yield* generateSummaryEntries(jobs);
-  }
-
-  const content = await downloadZip(appendChecksumFile(generateEntries())).blob();
-  return { content, jobs };
+export function createArchive(entries: AsyncIterable<ArchiveEntry>): ReadableStream<Uint8Array> {
+  return makeZip(appendChecksumFile(entries));
 }

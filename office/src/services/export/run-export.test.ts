@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { buildJob } from '../../../../test/support/builders';
 import { openArchive } from '../../../../test/support/export-files';
@@ -26,14 +27,14 @@ function buildJobExport(jobId) {
 /** Starts an export against an in-memory backend, and records each save and mark in `events`. */
 function startExport(jobs, { backend: backendOverrides = {}, ...options } = {}) {
   const events = [];
-  const savedFiles = [];
+  let savedBytes;
   const result = runExport(jobs, {
     name: 'March',
     signal: new AbortController().signal,
     onProgress: () => {},
-    saveFile(content, fileName) {
+    async saveFile(content, fileName) {
+      savedBytes = await buffer(content);
       events.push(`save ${fileName}`);
-      savedFiles.push(content);
     },
     backend: {
       exportJob: async (jobId) => buildJobExport(jobId),
@@ -46,9 +47,7 @@ function startExport(jobs, { backend: backendOverrides = {}, ...options } = {}) 
     },
     ...options,
   });
-  const openFirstArchive = async () =>
-    openArchive(new Uint8Array(await savedFiles[0].arrayBuffer()));
-  return { result, events, openFirstArchive };
+  return { result, events, openSavedArchive: () => openArchive(savedBytes) };
 }
 
 test('marks the jobs only after their ZIP is saved', async () => {
@@ -60,22 +59,12 @@ test('marks the jobs only after their ZIP is saved', async () => {
 });
 
 test('writes jobs.csv with a byte order mark, the given delimiter and CRLF', async () => {
-  const { result, openFirstArchive } = startExport(buildJobs(1));
+  const { result, openSavedArchive } = startExport(buildJobs(1));
 
   await result;
 
-  const { files } = await openFirstArchive();
+  const { files } = openSavedArchive();
   expect(Buffer.from(files['jobs.csv']).toString()).toMatch(/^\uFEFFJob;PDF\r\n/);
-});
-
-test('splits a large export between orders', async () => {
-  const jobs = buildJobs(2);
-  const followUp = buildJob({ orderId: jobs[0].id, date: '2027-03-08' });
-  const { result, events } = startExport([...jobs, followUp], { splitByteCount: 1 });
-
-  await result;
-
-  expect(events).toEqual(['save March - 1.zip', 'mark 2', 'save March - 2.zip', 'mark 1']);
 });
 
 test('fetches only a few jobs ahead of the ZIP', async () => {
@@ -96,12 +85,12 @@ test.each([
   ['missing', null],
   ['damaged', new ArrayBuffer(5)],
 ])('names a %s file and does not mark its job', async (_, content) => {
-  const { result, events, openFirstArchive } = startExport(buildJobs(1), {
+  const { result, events, openSavedArchive } = startExport(buildJobs(1), {
     backend: { fetchOriginal: async () => content },
   });
 
   expect((await result).incompleteJobs).toMatchObject([{ missingPaths: [PHOTO_PATH] }]);
-  expect((await openFirstArchive()).readLines('MISSING-FILES.txt')).toEqual([PHOTO_PATH]);
+  expect(openSavedArchive().readLines('MISSING-FILES.txt')).toEqual([PHOTO_PATH]);
   expect(events).toEqual(['save March.zip']);
 });
 
