@@ -57,7 +57,7 @@ function isOverdue(job: Job, now: Clock): boolean {
 }
 
 /** A phone holds no job after tomorrow, so a later emergency cannot have reached it yet. */
-export function isUndeliveredEmergency(job: Job, now: Clock): boolean {
+function isUndeliveredEmergency(job: Job, now: Clock): boolean {
   return (
     job.priority === 'emergency' &&
     job.status === 'scheduled' &&

@@ -15,7 +15,7 @@ import {
   Siren,
   UserRoundX,
 } from 'lucide-react';
-import { useId } from 'react';
+import { useId, type MouseEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useInstallerName } from '../../hooks/use-company';
@@ -67,6 +67,12 @@ export function AlertItem({ alert, isJobShown, onBookFollowUp }: AlertItemProps)
   const markHandled = useOfficeCommand('markAlertHandled');
   const needsFollowUp = FOLLOW_UP_STATUSES.some((status) => status === alert.kind);
 
+  function handleDismiss(event: MouseEvent) {
+    // The second click of a double click could hit the next alert, which moves up.
+    const isRepeatedClick = event.detail > 1;
+    if (!isRepeatedClick) markHandled.mutate(getDismissal(alert));
+  }
+
   return (
     <li className="px-4 py-3">
       <div className="flex items-center gap-2.5">
@@ -81,7 +87,7 @@ export function AlertItem({ alert, isJobShown, onBookFollowUp }: AlertItemProps)
           size="sm"
           aria-describedby={`${titleId} ${bodyId}`}
           isPending={markHandled.isPending}
-          onClick={() => markHandled.mutate(getDismissal(alert))}
+          onClick={handleDismiss}
         />
       </div>
       <div id={bodyId} className="space-y-1 pl-10.5">

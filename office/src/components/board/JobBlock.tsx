@@ -47,7 +47,7 @@ export function JobBlock({ job, now }: { job: Job; now: Clock }) {
       )}
     >
       <span className="flex flex-col gap-px pr-0.5 pl-1 @min-[5rem]:pl-2">
-        <span className="overflow-hidden whitespace-nowrap tabular-nums">
+        <span className="truncate tabular-nums @max-[2.5rem]:text-[0.625rem]/4">
           {job.slotStart}
           <span className="hidden @min-[5.5rem]:inline">–{job.slotEnd}</span>
         </span>

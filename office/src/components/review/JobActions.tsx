@@ -23,7 +23,7 @@ export function JobActions({ job }: { job: Job }) {
 
   return (
     <>
-      {job.status !== 'cancelled' && job.status !== 'completed' && (
+      {job.status !== 'cancelled' && (
         <Button variant="ghost" onClick={() => setOpenDialog('cancel')}>
           {t('review.actions.cancel')}
         </Button>
