@@ -12,6 +12,8 @@ export function JobSearchForm() {
   useEffect(() => {
     function handleShortcut(event: KeyboardEvent) {
       if (event.key !== 'k' || !(event.ctrlKey || event.metaKey)) return;
+      // A modal dialog keeps the focus.
+      if (document.activeElement?.closest('[role=dialog], [role=alertdialog]')) return;
       event.preventDefault();
       inputRef.current?.focus();
     }
