@@ -1,4 +1,7 @@
+import { jobLabels } from '@glazeday/domain/labels/de';
+
 export const common = {
+  ...jobLabels,
   productName: 'Glazeday',
   loading: 'Wird geladen …',
   deletedInstaller: 'Gelöschter Monteur',
@@ -20,23 +23,6 @@ export const common = {
     shownRows: '{{shownCount, number}} von {{rowCount, number}}',
     showMore: 'Mehr anzeigen',
   },
-  status: {
-    scheduled: 'Geplant',
-    on_site: 'Vor Ort',
-    completed: 'Erledigt',
-    follow_up: 'Folgetermin',
-    customer_absent: 'Nicht angetroffen',
-    measure_issue: 'Maßabweichung',
-    cancelled: 'Storniert',
-  },
-  step: {
-    arrived: 'Angekommen',
-    completed: 'Erledigt',
-    follow_up: 'Folgetermin',
-    customer_absent: 'Kunde nicht angetroffen',
-    measure_differs: 'Maße weichen ab',
-  },
-  priority: { normal: 'Normal', urgent: 'Dringend', emergency: 'Notdienst' },
   validation: {
     required: '„{{field}}“ ist ein Pflichtfeld.',
     too_long: '„{{field}}“ ist zu lang.',

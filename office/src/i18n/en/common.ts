@@ -1,4 +1,7 @@
+import { jobLabels } from '@glazeday/domain/labels/en';
+
 export const common = {
+  ...jobLabels,
   productName: 'Glazeday',
   loading: 'Loading…',
   deletedInstaller: 'Deleted installer',
@@ -17,23 +20,6 @@ export const common = {
   },
   toasts: { region: 'Notifications', dismiss: 'Dismiss' },
   table: { shownRows: '{{shownCount, number}} of {{rowCount, number}}', showMore: 'Show more' },
-  status: {
-    scheduled: 'Scheduled',
-    on_site: 'On site',
-    completed: 'Completed',
-    follow_up: 'Follow-up',
-    customer_absent: 'Customer absent',
-    measure_issue: 'Measuring issue',
-    cancelled: 'Cancelled',
-  },
-  step: {
-    arrived: 'Arrived',
-    completed: 'Completed',
-    follow_up: 'Follow-up appointment',
-    customer_absent: 'Customer not found',
-    measure_differs: 'Measurements differ',
-  },
-  priority: { normal: 'Normal', urgent: 'Urgent', emergency: 'Emergency' },
   validation: {
     required: '{{field}} is required.',
     too_long: '{{field}} is too long.',
