@@ -1,6 +1,6 @@
 import { cx } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from './FormScrollView';
 import { Header, type HeaderProps } from './Header';
@@ -30,10 +30,19 @@ export function Screen({ children, isScrollable = true, footer, ...headerProps }
           {isScrollable ? <FormScrollView>{children}</FormScrollView> : children}
         </View>
         <View
-          className={cx(hasFooter && 'border-t border-line bg-card')}
+          className={cx(hasFooter && 'shrink border-t border-line bg-card')}
           style={{ paddingBottom: insets.bottom }}
         >
-          {hasFooter && <View className="gap-2 px-5 py-3">{footer}</View>}
+          {hasFooter && (
+            // Large text can make the footer taller than a small phone has room for.
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-2 px-5 py-3"
+            >
+              {footer}
+            </ScrollView>
+          )}
         </View>
       </KeyboardAvoidingView>
     </View>
