@@ -23,6 +23,5 @@ export function createFormatters(locale: string, timeZone: string) {
       const { date, time } = getCompanyDateTime(instant, timeZone);
       return `${formatCalendarDay(date, { day: 'numeric', month: 'short' })}, ${time}`;
     },
-    formatNumber: (value: number) => value.toLocaleString(locale),
   };
 }

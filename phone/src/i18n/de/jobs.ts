@@ -1,28 +1,13 @@
+import { jobLabels } from '@glazeday/domain/labels/de';
 import type { jobs as english } from '../en/jobs';
 import type { Translation } from '../translation';
 
 export const jobs: Translation<typeof english> = {
+  ...jobLabels,
   today: 'Heute',
   tomorrow: 'Morgen',
   fromYesterday: 'Von gestern',
   unsent: '{{count}} noch nicht gesendet',
-  status: {
-    scheduled: 'Geplant',
-    on_site: 'Vor Ort',
-    completed: 'Erledigt',
-    follow_up: 'Folgetermin',
-    customer_absent: 'Nicht angetroffen',
-    measure_issue: 'Maßabweichung',
-    cancelled: 'Storniert',
-  },
-  step: {
-    arrived: 'Angekommen',
-    completed: 'Erledigt',
-    follow_up: 'Folgetermin',
-    customer_absent: 'Kunde nicht angetroffen',
-    measure_differs: 'Maße weichen ab',
-  },
-  priority: { urgent: 'Dringend', emergency: 'Notdienst' },
   change: { new: 'Neu', moved: 'Verschoben', cancelled: 'Gerade storniert' },
   empty: {
     title: 'Heute keine Aufträge zugewiesen',

@@ -1,25 +1,11 @@
+import { jobLabels } from '@glazeday/domain/labels/en';
+
 export const jobs = {
+  ...jobLabels,
   today: 'Today',
   tomorrow: 'Tomorrow',
   fromYesterday: 'From yesterday',
   unsent: '{{count}} not sent yet',
-  status: {
-    scheduled: 'Scheduled',
-    on_site: 'On site',
-    completed: 'Completed',
-    follow_up: 'Follow-up',
-    customer_absent: 'Customer absent',
-    measure_issue: 'Measuring issue',
-    cancelled: 'Cancelled',
-  },
-  step: {
-    arrived: 'Arrived',
-    completed: 'Completed',
-    follow_up: 'Follow-up appointment',
-    customer_absent: 'Customer not found',
-    measure_differs: 'Measurements differ',
-  },
-  priority: { urgent: 'Urgent', emergency: 'Emergency' },
   change: { new: 'New', moved: 'Moved', cancelled: 'Just cancelled' },
   empty: {
     title: 'No jobs assigned today',
