@@ -50,7 +50,10 @@ test('check 9: a locked phone shows Locked and wipes its data on the next sync',
   // Push messages arrive through this stream.
   await phone.route('**/api/events', (route) => route.abort());
   const { jobs } = await startOnToday(phone);
-  expect(await readDatabaseFiles(phone)).toContain(jobs[0].street);
+  // The read fails if the app writes to the file at the same moment.
+  await expect(async () => {
+    expect(await readDatabaseFiles(phone)).toContain(jobs[0].street);
+  }).toPass();
 
   await lockPhone();
   await phone.reload();
