@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { ensureEmulators } from '../../dev/environment/emulators';
 import { TEST_PORTS } from '../../dev/environment/test-ports';
@@ -27,16 +26,16 @@ function reportResult(result: SoakResult) {
   if (result.violations.length > 0 || result.engineErrors.length > 0) process.exitCode = 1;
 }
 
-const emulators = await ensureEmulators(TEST_PORTS);
-const interruption = new AbortController();
 // The emulators run in their own process group, which Ctrl-C does not reach.
-for (const signalName of ['SIGINT', 'SIGTERM']) {
-  process.on(signalName, () => interruption.abort());
-}
+const interruption = new Promise((resolve) => {
+  process.on('SIGINT', resolve).on('SIGTERM', resolve);
+}).then(() => (process.exitCode = 130));
+
+const emulators = await ensureEmulators(TEST_PORTS);
 try {
   const soak = runSoak({ seed: values.seed, dayCount, onBatchEnd: printProgress });
-  await Promise.race([soak.then(reportResult), once(interruption.signal, 'abort')]);
+  await Promise.race([soak.then(reportResult), interruption]);
 } finally {
   await emulators.stop();
 }
-process.exit(interruption.signal.aborted ? 130 : process.exitCode);
+process.exit();

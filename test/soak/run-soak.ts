@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
 import pLimit from 'p-limit';
-import { resetEmulators } from '../support/emulators';
+import { reloadRules, resetEmulators } from '../support/emulators';
 import type { TestPhone } from '../support/phone-harness';
 import { judgeDay } from './judge';
 import { openOffice, type Office } from './office';
@@ -9,7 +9,7 @@ import { createRandom } from './random';
 import { VIOLATION_TYPES, type Violation } from './types';
 
 const PARALLEL_DAY_COUNT = 16;
-/** The emulators are erased after each batch, because their queries slow down as data grows. */
+/** The emulators are reset before each batch, because their memory use grows with each day. */
 const DAYS_PER_BATCH = 100;
 
 export interface SoakResult {
@@ -59,6 +59,7 @@ export async function runSoak({ seed, dayCount, preparePhone, onBatchEnd }: Soak
   const dayIndexes = [...Array(dayCount).keys()];
   while (dayIndexes.length > 0) {
     await resetEmulators();
+    await reloadRules();
     const office = await openOffice();
     const batch = dayIndexes.splice(0, DAYS_PER_BATCH);
     await pLimit(PARALLEL_DAY_COUNT).map(batch, (dayIndex) =>

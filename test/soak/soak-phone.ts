@@ -1,4 +1,4 @@
-import { readDocument } from '../support/emulators';
+import { firestore, readDocument } from '../support/emulators';
 import { createTestClock } from '../support/phone-clock';
 import { createTestPhone } from '../support/phone-harness';
 import { seedActivationCode } from '../support/seed';
@@ -48,6 +48,10 @@ export async function createSoakPhone(installerId: string, random: Random, count
       const outcome = await runUnlessKilled(() => phone.engine.activate(form));
       if (outcome === 'code_refused' || attempt === MAX_ACTIVATION_ATTEMPTS) {
         throw new Error(`Activation attempt ${attempt} ended with "${outcome}"`);
+      }
+      // All phones share the loopback address, so their late copies of used codes add up.
+      if (outcome === 'rate_limited') {
+        await firestore.recursiveDelete(firestore.collection('activationAttempts'));
       }
       await ensureStarted();
     }

@@ -1,4 +1,4 @@
-import { rm, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { getOrigin, PROJECT_ID } from '../../dev/environment/addresses';
 import { connectAdmin } from '../../dev/environment/admin';
 import { getRuntimePath } from '../../dev/environment/paths';
@@ -29,6 +29,15 @@ export async function resetEmulators() {
     rm(MEDIA_DIRECTORY, { recursive: true, force: true, maxRetries: 3 }),
     writeFile(OUTBOX_PATH, ''),
   ]);
+}
+
+/** Frees the coverage data that the Firestore emulator keeps for every rule evaluation. */
+export async function reloadRules() {
+  const content = await readFile(new URL('../../firestore.rules', import.meta.url), 'utf8');
+  const url = `${getOrigin(TEST_PORTS.firestore)}/emulator/v1/projects/${PROJECT_ID}:securityRules`;
+  const body = JSON.stringify({ rules: { files: [{ content }] } });
+  const response = await fetch(url, { method: 'PUT', body });
+  if (!response.ok) throw new Error(`PUT ${url} failed with status ${response.status}`);
 }
 
 export function readSentMessages() {
