@@ -19,6 +19,13 @@ export function getToday() {
   return getCompanyDate(Date.now(), TEST_SETTINGS.timeZone);
 }
 
+/** Returns a time zone in which it is noon on `getToday()`, so that no test crosses midnight. */
+export function getNoonTimeZone() {
+  const offsetHours = Math.round((Date.parse(`${getToday()}T12:00:00Z`) - Date.now()) / 3_600_000);
+  // The Etc/GMT names invert the sign of the offset.
+  return `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
+}
+
 export function buildJob(overrides: Partial<Job> = {}) {
   const id = overrides.id ?? crypto.randomUUID();
   const installerId = overrides.installerId ?? crypto.randomUUID();

@@ -1,15 +1,8 @@
 import type { Job } from '@glazeday/domain/job';
 import type { Page } from '@playwright/test';
-import { getToday } from '../../support/builders';
+import { getNoonTimeZone, getToday } from '../../support/builders';
 import { seedActivationCode, seedCompany, seedInstaller, seedJob } from '../../support/seed';
 import { expect, PHONE_ORIGIN } from './fixtures';
-
-/** Returns a time zone in which it is noon on `getToday()`, so that no test crosses midnight. */
-function getNoonTimeZone() {
-  const offsetHours = Math.round((Date.parse(`${getToday()}T12:00:00Z`) - Date.now()) / 3_600_000);
-  // The Etc/GMT names invert the sign of the offset.
-  return `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
-}
 
 /** Seeds the company, one installer and one job for each element of `jobOverrides`. */
 export async function seedInstallerDay(jobOverrides: Partial<Job>[] = [{}], companyOptions?) {

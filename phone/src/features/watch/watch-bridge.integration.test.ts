@@ -1,7 +1,7 @@
 import { addDays } from '@glazeday/domain/calendar';
 import { createDefaultRule } from '@glazeday/domain/starter-rules';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { getToday } from '../../../../test/support/builders';
+import { getNoonTimeZone, getToday } from '../../../../test/support/builders';
 import { firestore, readCollection, resetEmulators } from '../../../../test/support/emulators';
 import { createTestClock } from '../../../../test/support/phone-clock';
 import { createActivatedPhone, createTestPhone } from '../../../../test/support/phone-harness';
@@ -12,9 +12,11 @@ beforeEach(resetEmulators);
 
 /** The phone is offline afterwards, so every stored step stays in its queue. */
 async function setUpDay(jobOverrides = [{}], companyOptions = {}) {
-  const [installer] = await Promise.all([seedInstaller(), seedCompany(companyOptions)]);
+  const date = getToday();
+  await seedCompany({ ...companyOptions, settings: { timeZone: getNoonTimeZone() } });
+  const installer = await seedInstaller();
   const jobs = await Promise.all(
-    jobOverrides.map((overrides) => seedJob({ installerId: installer.id, ...overrides })),
+    jobOverrides.map((overrides) => seedJob({ installerId: installer.id, date, ...overrides })),
   );
   const clock = createTestClock();
   const phone = await createActivatedPhone(installer.id, { clock });
