@@ -4,12 +4,10 @@ import { getButton, getStatusPanel, getVisibleText, startOnJob } from './support
 test('a screen that crashes leads back to Today with the queue intact', async ({ phone }) => {
   await startOnJob(phone);
   await setPhoneNetwork('offline');
-  // Only the history formats a date without a weekday, so Job Detail crashes and Today does not.
+  // The first history row needs a new date format, whereas the one for Today is already cached.
   await phone.evaluate(() => {
-    const formatDate = Date.prototype.toLocaleDateString;
-    Date.prototype.toLocaleDateString = function (locale, options) {
-      if (!options.weekday) throw new Error('Injected render error');
-      return formatDate.call(this, locale, options);
+    Intl.DateTimeFormat = function () {
+      throw new Error('Injected render error');
     };
   });
 

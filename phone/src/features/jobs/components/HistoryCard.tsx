@@ -1,6 +1,7 @@
 import { cx } from 'class-variance-authority';
 import Camera from 'lucide-react-native/icons/camera';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -57,6 +58,18 @@ function HistoryRow({ entry, currentVisit, isLast }: HistoryRowProps) {
   );
 }
 
+/** The query cache keeps the identity of an unchanged record, while `entry` is always new. */
+function areRowsEqual(previous: HistoryRowProps, next: HistoryRowProps): boolean {
+  return (
+    previous.entry.record === next.entry.record &&
+    previous.entry.photos.length === next.entry.photos.length &&
+    previous.currentVisit === next.currentVisit &&
+    previous.isLast === next.isLast
+  );
+}
+
+const MemoizedHistoryRow = memo(HistoryRow, areRowsEqual);
+
 export function HistoryCard({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation();
   const entries = buildHistory(detail);
@@ -67,7 +80,7 @@ export function HistoryCard({ detail }: { detail: JobDetail }) {
       ) : (
         <View role="list" aria-label={t('jobs.history.title')}>
           {entries.map((entry, index) => (
-            <HistoryRow
+            <MemoizedHistoryRow
               key={entry.record.id}
               entry={entry}
               currentVisit={detail.job.visit}

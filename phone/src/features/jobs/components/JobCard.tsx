@@ -3,6 +3,7 @@ import { isOpenStatus } from '@glazeday/domain/statuses';
 import { cx } from 'class-variance-authority';
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -11,7 +12,7 @@ import type { LocalJob } from '../../../sync/engine-types';
 import { JobBadges } from './JobBadges';
 import { StatusPill } from './StatusPill';
 
-export function JobCard({ job }: { job: LocalJob }) {
+export const JobCard = memo(function JobCard({ job }: { job: LocalJob }) {
   const { t } = useTranslation();
   const isOpen = isOpenStatus(job.status);
   return (
@@ -54,4 +55,4 @@ export function JobCard({ job }: { job: LocalJob }) {
       )}
     </Pressable>
   );
-}
+});
