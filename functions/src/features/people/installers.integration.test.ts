@@ -66,6 +66,11 @@ describe('issueActivationCode', () => {
     expect(storedExpiry).toBeLessThanOrEqual(Date.now() + ACTIVATION_CODE_LIFETIME_MS);
   });
 
+  test("creates the installer's Auth account", async ({ runCommand, installer }) => {
+    await runCommand('issueActivationCode', { installerId: installer.id });
+    expect(await auth.getUser(installer.id)).toMatchObject({ uid: installer.id, providerData: [] });
+  });
+
   test('sends the code to the installer', async ({ runCommand, installer }) => {
     const { code, delivery } = await runCommand('issueActivationCode', {
       installerId: installer.id,

@@ -11,6 +11,7 @@ import { writeAuditEntry } from '../../core/audit';
 import { getCollection } from '../../core/documents';
 import { parseInput } from '../../core/errors';
 import type { CommandContext } from '../../core/office-command';
+import { ensureInstallerAccount } from './auth-accounts';
 import { sendCodeMessage } from './code-message';
 
 export async function issueActivationCode(
@@ -33,6 +34,8 @@ export async function issueActivationCode(
     writeAuditEntry(transaction, context, { installerId });
     return { installer, code };
   });
+
+  await ensureInstallerAccount(installerId);
 
   const { integrations, settings } = context;
   const delivery = await sendCodeMessage(integrations.messageSender, {
