@@ -1,5 +1,6 @@
-const MINUTE_MS = 60_000;
-const MINUTES_PER_DAY = 24 * 60;
+export const MINUTE_MS = 60_000;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 interface Slot {
   date: string;

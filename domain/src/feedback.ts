@@ -50,3 +50,12 @@ export const feedbackSchema = siteRecordSchema.extend({
   needsAttention: z.boolean().default(false),
 });
 export type Feedback = z.infer<typeof feedbackSchema>;
+
+type ReceivedStep = Pick<Feedback, 'receivedAt' | 'occurredAt'>;
+
+/** The server receives a job's steps in tap order, even if the device clock jumps. */
+export function compareStepOrder(left: ReceivedStep, right: ReceivedStep): number {
+  const getSortKey = ({ receivedAt, occurredAt }: ReceivedStep) =>
+    `${receivedAt ?? occurredAt} ${occurredAt}`;
+  return getSortKey(left).localeCompare(getSortKey(right));
+}

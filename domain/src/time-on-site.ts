@@ -1,13 +1,7 @@
-import type { Feedback } from './feedback';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from './calendar';
+import { compareStepOrder, type Feedback } from './feedback';
 
 type TimedStep = Pick<Feedback, 'visit' | 'fromStatus' | 'toStatus' | 'occurredAt' | 'receivedAt'>;
-
-/** The server receives a job's steps in tap order, even if the device clock jumps. */
-function getSortKey(step: TimedStep): string {
-  return `${step.receivedAt ?? step.occurredAt} ${step.occurredAt}`;
-}
 
 /**
  * Sums the periods from a step into `on_site` to the next step out of it within the same visit.
@@ -16,7 +10,7 @@ function getSortKey(step: TimedStep): string {
 export function getMinutesOnSite(feedback: readonly TimedStep[]): number | null {
   const statusChanges = feedback
     .filter((step) => step.toStatus !== null && step.toStatus !== step.fromStatus)
-    .sort((left, right) => getSortKey(left).localeCompare(getSortKey(right)));
+    .sort(compareStepOrder);
 
   const durationsMs = statusChanges.flatMap((arrival, index) => {
     const departure = statusChanges[index + 1];

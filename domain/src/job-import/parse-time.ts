@@ -1,7 +1,5 @@
+import { MINUTE_MS, MINUTES_PER_DAY } from '../calendar';
 import { getCellText, type Cell } from './cells';
-
-const MINUTE_MS = 60_000;
-const MINUTES_PER_DAY = 24 * 60;
 
 const TIME_PATTERN =
   /^(\d{1,2}?)(?:[:.h]?([0-5]\d)(?::[0-5]\d(?:\.\d+)?)?)? ?(?:([ap])\.?m\.?|uhr|h)?$/i;

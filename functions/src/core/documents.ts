@@ -4,6 +4,7 @@ import {
   FieldValue,
   getFirestore,
   type DocumentSnapshot,
+  type QuerySnapshot,
   type Transaction,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
@@ -34,4 +35,21 @@ export function parseDocument<Schema extends z.ZodType>(
 ): z.output<Schema> {
   if (!snapshot.exists) throw createRefusal('not_found', `${snapshot.ref.path} does not exist`);
   return schema.parse(snapshot.data());
+}
+
+export function parseDocuments<Schema extends z.ZodType>(
+  schema: Schema,
+  snapshot: QuerySnapshot,
+): z.output<Schema>[] {
+  return snapshot.docs.map((document) => schema.parse(document.data()));
+}
+
+export async function readJobDocuments<Schema extends z.ZodType>(
+  transaction: Transaction,
+  collectionName: 'feedback' | 'photos' | 'signatures' | 'uploadReceipts',
+  schema: Schema,
+  jobId: string,
+): Promise<z.output<Schema>[]> {
+  const query = getCollection(collectionName).where('jobId', '==', jobId);
+  return parseDocuments(schema, await transaction.get(query));
 }

@@ -1,7 +1,8 @@
 import { deviceSchema, type Device } from '@glazeday/domain/people';
+import type { Query } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import type { Integrations } from '../integrations/integrations';
-import { getCollection } from './documents';
+import { getCollection, parseDocuments } from './documents';
 
 /** A failed push is only logged, because the periodic device check delivers the same change. */
 export async function pushToDevices(
@@ -20,19 +21,22 @@ export async function pushToDevices(
   );
 }
 
+export async function pushToActiveDevices(
+  integrations: Integrations,
+  devicesQuery: Query = getCollection('devices'),
+): Promise<void> {
+  if (!integrations.pushSender) return;
+  const snapshot = await devicesQuery.where('state', '==', 'active').get();
+  await pushToDevices(integrations, parseDocuments(deviceSchema, snapshot));
+}
+
 export async function pushToInstallers(
   integrations: Integrations,
   installerIds: readonly string[],
 ): Promise<void> {
-  if (!integrations.pushSender) return;
   await Promise.all(
-    [...new Set(installerIds)].map(async (installerId) => {
-      const snapshot = await getCollection('devices')
-        .where('installerId', '==', installerId)
-        .where('state', '==', 'active')
-        .get();
-      const devices = snapshot.docs.map((document) => deviceSchema.parse(document.data()));
-      await pushToDevices(integrations, devices);
-    }),
+    [...new Set(installerIds)].map((id) =>
+      pushToActiveDevices(integrations, getCollection('devices').where('installerId', '==', id)),
+    ),
   );
 }

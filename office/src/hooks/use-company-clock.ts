@@ -1,8 +1,7 @@
-import { getCompanyDateTime } from '@glazeday/domain/calendar';
+import { getCompanyDateTime, MINUTE_MS } from '@glazeday/domain/calendar';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useSettings } from './use-company';
 
-const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 1000;
 
 function subscribeToClock(onTick: () => void) {

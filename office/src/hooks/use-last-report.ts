@@ -1,4 +1,4 @@
-import { feedbackSchema, type Feedback } from '@glazeday/domain/feedback';
+import { compareStepOrder, feedbackSchema, type Feedback } from '@glazeday/domain/feedback';
 import type { Job } from '@glazeday/domain/job';
 import { createJobRecordsQuery } from '../services/review-queries';
 import { queryKeys } from './query-keys';
@@ -8,6 +8,6 @@ import { useLiveQuery } from './use-live-query';
 export function useLastReport(job: Job): Feedback | undefined {
   const feedbackQuery = createJobRecordsQuery('feedback', job.id);
   return useLiveQuery(queryKeys.jobRecords(job.id, 'feedback'), feedbackQuery, feedbackSchema)
-    .data?.toSorted((left, right) => (left.receivedAt ?? '').localeCompare(right.receivedAt ?? ''))
+    .data?.toSorted(compareStepOrder)
     .findLast(({ visit, proposedDate, note }) => visit === job.visit && (proposedDate || note));
 }

@@ -1,7 +1,6 @@
 import { getFieldChanges, type FieldChange } from '@glazeday/domain/audit';
 import { createSettingsInputSchema, stepRulesInputSchema } from '@glazeday/domain/commands/company';
 import { companySettingsSchema } from '@glazeday/domain/company-settings';
-import { deviceSchema } from '@glazeday/domain/people';
 import { getStepRuleId } from '@glazeday/domain/starter-rules';
 import { stepRuleSchema, type StepRule } from '@glazeday/domain/step-rules';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -10,7 +9,7 @@ import { writeAuditEntry } from '../../core/audit';
 import { getCollection, getSettingsReference, incrementRevision } from '../../core/documents';
 import { parseInput } from '../../core/errors';
 import type { CommandContext } from '../../core/office-command';
-import { pushToDevices } from '../../core/push';
+import { pushToActiveDevices } from '../../core/push';
 
 const countryInputSchema = z.object({ country: z.string('invalid_country') });
 
@@ -23,7 +22,7 @@ export async function saveSettings(input: unknown, context: CommandContext) {
     transaction.set(snapshot.ref, { ...settings, revision: storedSettings.revision + 1 });
     writeAuditEntry(transaction, context, { changes: getFieldChanges(storedSettings, settings) });
   });
-  await pushToActiveDevices(context);
+  await pushToActiveDevices(context.integrations);
   return null;
 }
 
@@ -43,7 +42,7 @@ export async function saveStepRules(input: unknown, context: CommandContext) {
     incrementRevision(transaction);
     writeAuditEntry(transaction, context, { changes: getRuleChanges(storedRules, rules) });
   });
-  await pushToActiveDevices(context);
+  await pushToActiveDevices(context.integrations);
   return null;
 }
 
@@ -59,10 +58,4 @@ function serializeRules(rules: StepRule[]): Record<string, string | null> {
   return Object.fromEntries(
     rules.map((rule) => [`${rule.fromStatus}.${rule.step}`, JSON.stringify(rule, valueFields)]),
   );
-}
-
-async function pushToActiveDevices({ integrations }: CommandContext): Promise<void> {
-  const snapshot = await getCollection('devices').where('state', '==', 'active').get();
-  const devices = snapshot.docs.map((document) => deviceSchema.parse(document.data()));
-  await pushToDevices(integrations, devices);
 }

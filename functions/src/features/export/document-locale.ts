@@ -1,5 +1,6 @@
-import { getCompanyDate, getCompanyDateTime } from '@glazeday/domain/calendar';
+import { getCompanyDate } from '@glazeday/domain/calendar';
 import type { CompanySettings } from '@glazeday/domain/company-settings';
+import { createDateFormatters, DOCUMENT_LOCALES } from '@glazeday/domain/date-formatters';
 import { createInstance } from 'i18next';
 import { de } from './texts/de';
 import { en } from './texts/en';
@@ -14,9 +15,8 @@ type Translate = (key: TextKey, values?: Record<string, string | number>) => str
 
 /** The CSV conventions are those that Excel expects in each language. */
 const CONVENTIONS = {
-  en: { locale: 'en-GB', csvDelimiter: ',', formatCsvDate: (date: string) => date },
+  en: { csvDelimiter: ',', formatCsvDate: (date: string) => date },
   de: {
-    locale: 'de-DE',
     csvDelimiter: ';',
     formatCsvDate: (date: string) => date.split('-').reverse().join('.'),
   },
@@ -30,25 +30,19 @@ void i18n.init({
 
 /** A `date` is a calendar day (YYYY-MM-DD). An `instant` is shown in the company's time zone. */
 export function createDocumentLocale({ documentLanguage, timeZone }: CompanySettings) {
-  const { locale, csvDelimiter, formatCsvDate } = CONVENTIONS[documentLanguage];
+  const { csvDelimiter, formatCsvDate } = CONVENTIONS[documentLanguage];
   const t = i18n.getFixedT(documentLanguage) as Translate;
-  const formatDay = (date: string, dateStyle: 'medium' | 'full') =>
-    new Date(date).toLocaleDateString(locale, { dateStyle, timeZone: 'UTC' });
+  const formatters = createDateFormatters(DOCUMENT_LOCALES[documentLanguage], timeZone);
   const getDate = (instant: string | number) => getCompanyDate(instant, timeZone);
-  const formatTime = (instant: string) => getCompanyDateTime(instant, timeZone).time;
 
   return {
+    ...formatters,
     t,
     csvDelimiter,
     getDate,
-    formatTime,
     formatCsvDate,
-    formatDate: (date: string) => formatDay(date, 'medium'),
-    formatLongDate: (date: string) => formatDay(date, 'full'),
-    formatDateTime: (instant: string) =>
-      `${formatDay(getDate(instant), 'medium')}, ${formatTime(instant)}`,
     formatCsvDateTime: (instant: string) =>
-      `${formatCsvDate(getDate(instant))} ${formatTime(instant)}`,
+      `${formatCsvDate(getDate(instant))} ${formatters.formatTime(instant)}`,
     formatDuration: (totalMinutes: number) => {
       const values = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
       return t(values.hours > 0 ? 'duration.hours' : 'duration.minutes', values);

@@ -1,6 +1,6 @@
 import type { JobSnapshot, OriginalFile } from '@glazeday/domain/commands/export';
 import type { CompanySettings } from '@glazeday/domain/company-settings';
-import type { Feedback } from '@glazeday/domain/feedback';
+import { compareStepOrder, type Feedback } from '@glazeday/domain/feedback';
 import type { Job } from '@glazeday/domain/job';
 import type { Photo } from '@glazeday/domain/photo';
 import type { Signature } from '@glazeday/domain/signature';
@@ -64,12 +64,11 @@ function sortByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] 
   return items.toSorted((left, right) => getKey(left).localeCompare(getKey(right)));
 }
 
-/** Sorts by the server's clock, which gives the order in which the steps were applied. */
 function selectSteps({ job, feedback }: JobRecords): Feedback[] {
-  return sortByKey(
-    feedback.filter(isApplied),
-    (step) => `${step.receivedAt} ${step.occurredAt}`,
-  ).map((step) => (job.excludedRecordIds.includes(step.id) ? { ...step, note: null } : step));
+  return feedback
+    .filter(isApplied)
+    .sort(compareStepOrder)
+    .map((step) => (job.excludedRecordIds.includes(step.id) ? { ...step, note: null } : step));
 }
 
 function selectPhotos({ job, photos }: JobRecords): ReportPhoto[] {

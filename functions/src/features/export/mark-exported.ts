@@ -5,11 +5,11 @@ import type { Job } from '@glazeday/domain/job';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import { writeAuditEntry } from '../../core/audit';
-import { getCollection } from '../../core/documents';
+import { getCollection, readJobDocuments } from '../../core/documents';
 import { parseInput } from '../../core/errors';
 import type { CommandContext } from '../../core/office-command';
 import { createJobSnapshot, type JobRecords } from './job-report';
-import { readByJob, readJobRecords } from './read-records';
+import { readJobRecords } from './read-records';
 
 const TRANSACTION_CONCURRENCY = 10;
 
@@ -19,7 +19,12 @@ async function findVisitsAwaitingRecords(
   { job, photos, signatures }: JobRecords,
 ): Promise<number[]> {
   const recordIds = new Set([...photos, ...signatures].map((record) => record.id));
-  const receipts = await readByJob(transaction, 'uploadReceipts', uploadReceiptSchema, job.id);
+  const receipts = await readJobDocuments(
+    transaction,
+    'uploadReceipts',
+    uploadReceiptSchema,
+    job.id,
+  );
   const visits: number[] = [];
   for (const receipt of receipts.filter(({ id }) => !recordIds.has(id))) {
     const device = await transaction.get(getCollection('devices').doc(receipt.deviceId));

@@ -4,26 +4,15 @@ import { installerSchema } from '@glazeday/domain/people';
 import { photoSchema } from '@glazeday/domain/photo';
 import { signatureSchema } from '@glazeday/domain/signature';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
-import type { z } from 'zod';
-import { getCollection, parseDocument, readSettings } from '../../core/documents';
+import { getCollection, parseDocument, readJobDocuments, readSettings } from '../../core/documents';
 import type { ExportSource, JobRecords } from './job-report';
-
-export async function readByJob<Schema extends z.ZodType>(
-  transaction: Transaction,
-  collectionName: 'feedback' | 'photos' | 'signatures' | 'uploadReceipts',
-  schema: Schema,
-  jobId: string,
-): Promise<z.output<Schema>[]> {
-  const snapshot = await transaction.get(getCollection(collectionName).where('jobId', '==', jobId));
-  return snapshot.docs.map((document) => schema.parse(document.data()));
-}
 
 export async function readJobRecords(transaction: Transaction, jobId: string): Promise<JobRecords> {
   const job = parseDocument(jobSchema, await transaction.get(getCollection('jobs').doc(jobId)));
   const [feedback, photos, signatures] = await Promise.all([
-    readByJob(transaction, 'feedback', feedbackSchema, jobId),
-    readByJob(transaction, 'photos', photoSchema, jobId),
-    readByJob(transaction, 'signatures', signatureSchema, jobId),
+    readJobDocuments(transaction, 'feedback', feedbackSchema, jobId),
+    readJobDocuments(transaction, 'photos', photoSchema, jobId),
+    readJobDocuments(transaction, 'signatures', signatureSchema, jobId),
   ]);
   return { job, feedback, photos, signatures };
 }

@@ -1,14 +1,13 @@
 import { formatActivationCode } from '@glazeday/domain/activation-code';
 import type { IssuedCode } from '@glazeday/domain/commands/people';
 import type { CompanySettings } from '@glazeday/domain/company-settings';
+import { createDateFormatters, DOCUMENT_LOCALES } from '@glazeday/domain/date-formatters';
 import type { Installer } from '@glazeday/domain/people';
 import { warn } from 'firebase-functions/logger';
 import { createInstance } from 'i18next';
 import type { MessageSender, OutboundMessage } from '../../integrations/integrations';
 import { codeMessageDe } from './code-message.de';
 import { codeMessageEn } from './code-message.en';
-
-const LOCALES = { en: 'en-GB', de: 'de-DE' };
 
 interface CodeMessageContent {
   installer: Pick<Installer, 'id' | 'displayName' | 'email' | 'mobile'>;
@@ -43,15 +42,13 @@ async function composeMessages({ installer, code, expiresAt, settings }: CodeMes
     resources: { en: { translation: codeMessageEn }, de: { translation: codeMessageDe } },
     interpolation: { escapeValue: false },
   });
+  const locale = DOCUMENT_LOCALES[settings.documentLanguage];
+  const { formatDateTime } = createDateFormatters(locale, settings.timeZone);
   const values = {
     name: installer.displayName,
     sender: settings.name || 'Glazeday',
     code: formatActivationCode(code),
-    expiry: expiresAt.toLocaleString(LOCALES[settings.documentLanguage], {
-      dateStyle: 'medium',
-      timeStyle: 'short',
-      timeZone: settings.timeZone,
-    }),
+    expiry: formatDateTime(expiresAt.toISOString()),
   };
 
   const messages: OutboundMessage[] = [];

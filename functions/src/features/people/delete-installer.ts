@@ -5,7 +5,7 @@ import { OPEN_STATUSES } from '@glazeday/domain/statuses';
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../../core/audit';
-import { getCollection, parseDocument } from '../../core/documents';
+import { getCollection, parseDocument, parseDocuments } from '../../core/documents';
 import { createRefusal, parseInput } from '../../core/errors';
 import type { CommandContext } from '../../core/office-command';
 import { pushToDevices } from '../../core/push';
@@ -13,7 +13,7 @@ import { ignoreMissingAccount } from './auth-accounts';
 import { redactStoredText } from './redact-stored-text';
 
 /**
- * Every stage can be repeated. The installer record is cleared last, because a run after a failure
+ * Every stage is idempotent. The installer record is cleared last, because a run after a failure
  * needs the name and contact details to find them in free text.
  */
 export async function deleteInstaller(input: unknown, context: CommandContext) {
@@ -60,7 +60,7 @@ async function revokeDevicesAndCodes(transaction: Transaction, installerId: stri
     transaction.get(getCollection('devices').where('installerId', '==', installerId)),
     transaction.get(getCollection('activationCodes').where('installerId', '==', installerId)),
   ]);
-  const devices = deviceSnapshot.docs.map((document) => deviceSchema.parse(document.data()));
+  const devices = parseDocuments(deviceSchema, deviceSnapshot);
 
   for (const code of codeSnapshot.docs) transaction.delete(code.ref);
   for (const device of devices) {

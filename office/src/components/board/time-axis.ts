@@ -1,7 +1,6 @@
-import { getSlotMinutes, toWallClockMinutes } from '@glazeday/domain/calendar';
+import { getSlotMinutes, MINUTES_PER_HOUR, toWallClockMinutes } from '@glazeday/domain/calendar';
 import type { Job } from '@glazeday/domain/job';
 
-const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 const WORKDAY_HOURS = { start: 8, end: 17 };
 
