@@ -130,3 +130,20 @@ describe('overlapping slots', () => {
     expect(listKinds([{ ...firstJob, slotEnd: '11:30' }, secondJob])).toEqual(['overlap']);
   });
 });
+
+describe('obsolete follow-ups', () => {
+  function buildOrder(previousStatus, followUpStatus = 'scheduled') {
+    const previousJob = buildMorningJob({ status: previousStatus, isStatusHandled: true });
+    const followUp = { date: TOMORROW, status: followUpStatus, previousJobId: previousJob.id };
+    return [previousJob, buildMorningJob(followUp)];
+  }
+
+  test('a scheduled follow-up is listed once its previous job is completed', () => {
+    expect(listKinds(buildOrder('customer_absent'))).toEqual([]);
+    expect(listKinds(buildOrder('completed'))).toEqual(['obsolete_follow_up']);
+  });
+
+  test('a cancelled follow-up is not listed', () => {
+    expect(listKinds(buildOrder('completed', 'cancelled'))).toEqual([]);
+  });
+});

@@ -16,6 +16,7 @@ const ALERT_KINDS = [
   'not_applied',
   'overlap',
   'overdue',
+  'obsolete_follow_up',
   'measure_issue',
   'follow_up',
   'reservations',
@@ -37,7 +38,7 @@ export interface Clock {
 }
 
 interface AlertSources {
-  /** May list a job more than once. Must hold the job of each record. */
+  /** Must hold the job of each record and the previous job of each follow-up. May repeat a job. */
   jobs: readonly Job[];
   feedback: readonly Feedback[];
   signatures: readonly Signature[];
@@ -64,6 +65,12 @@ function isUndeliveredEmergency(job: Job, now: Clock): boolean {
     job.deliveredAt === null &&
     job.date <= addDays(now.date, 1)
   );
+}
+
+/** A job can be completed after its follow-up is booked, as when an absent customer returns. */
+function isObsoleteFollowUp(job: Job, jobsById: ReadonlyMap<string, Job>): boolean {
+  if (job.status !== 'scheduled' || job.previousJobId === null) return false;
+  return jobsById.get(job.previousJobId)?.status === 'completed';
 }
 
 function findStatusAlert(job: Job, now: Clock): Alert | null {
@@ -102,6 +109,7 @@ export function getDismissal(alert: Alert): AlertDismissal {
       return { target: 'key', jobId, key: `overlap ${id} ${date} ${slotStart} ${slotEnd}` };
     }
     case 'late':
+    case 'obsolete_follow_up':
     case 'undelivered_emergency':
       return { target: 'key', jobId, key: alert.kind };
     default:
@@ -132,6 +140,9 @@ export function findAlerts(sources: AlertSources, now: Clock): Alert[] {
     ...jobs
       .filter((job) => isUndeliveredEmergency(job, now))
       .map((job): Alert => ({ kind: 'undelivered_emergency', job })),
+    ...jobs
+      .filter((job) => isObsoleteFollowUp(job, jobsById))
+      .map((job): Alert => ({ kind: 'obsolete_follow_up', job })),
     ...jobs.flatMap((job) => findStatusAlert(job, now) ?? []),
     ...findOverlapAlerts(jobs.filter((job) => !isOverdue(job, now))),
     ...sources.feedback.flatMap((feedback): Alert[] => {

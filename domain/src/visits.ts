@@ -18,7 +18,7 @@ function hasVisitEnded(job: Job, visit: Visit): boolean {
 }
 
 /** Whether the status alone shows that an installer went to the site. */
-export function hasAttendedStatus({ status }: Visit): boolean {
+export function hasAttendedStatus({ status }: Pick<Visit, 'status'>): boolean {
   return status !== 'scheduled' && status !== 'cancelled';
 }
 

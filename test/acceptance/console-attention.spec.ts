@@ -25,6 +25,7 @@ async function seedEveryAlert() {
     await seedOwnJob({ date: LAST_MONTH, status });
   }
   const completedJob = await seedOwnJob({ date: LAST_MONTH, status: 'completed' });
+  await seedOwnJob({ date: '2027-03-12', previousJobId: completedJob.id });
   await seedFeedback(completedJob, { syncState: 'rejected', toStatus: null, needsAttention: true });
   await seedSignature(completedJob, {
     acceptance: 'with_reservations',
@@ -49,6 +50,7 @@ test('every kind of problem is listed across days, the most urgent first', async
     'Step not applied',
     'Overlapping slots',
     'Still open from an earlier day',
+    'Follow-up may not be needed',
     'Measurements differ',
     'Follow-up to book',
     'Accepted with reservations',
@@ -60,7 +62,7 @@ test('every kind of item can be marked as handled by keyboard', async ({ office 
   const panel = await openAttentionPanel(office, '09:00');
   const buttons = panel.getByRole('button', { name: 'Mark as handled' });
 
-  for (let itemCount = 9; itemCount > 0; itemCount -= 1) {
+  for (let itemCount = 10; itemCount > 0; itemCount -= 1) {
     await expect(buttons).toHaveCount(itemCount);
     await buttons.first().press('Enter');
   }
@@ -104,6 +106,26 @@ test('booking the proposed follow-up resolves its item', async ({ office }) => {
   await office.getByRole('dialog').getByRole('button', { name: 'Book' }).click();
 
   await expect(panel).toContainText('Nothing needs attention');
+});
+
+test('a report on a job with a follow-up offers no second booking', async ({ office }) => {
+  const followUpJob = await seedOwnJob({ date: '2027-03-24' });
+  await seedOwnJob({ status: 'measure_issue', followUpJobId: followUpJob.id });
+  const panel = await openAttentionPanel(office);
+
+  await expect(panel).toContainText('A follow-up is already booked');
+  await expect(panel.getByRole('button', { name: 'Book follow-up' })).toBeHidden();
+});
+
+test('a follow-up is questioned when its earlier job is completed', async ({ office }) => {
+  const job = await seedOwnJob({ date: LAST_MONTH, status: 'follow_up', isStatusHandled: true });
+  await seedOwnJob({ date: '2027-03-12', previousJobId: job.id });
+  const panel = await openAttentionPanel(office);
+  await expect(panel).toContainText('Nothing needs attention');
+
+  await firestore.collection('jobs').doc(job.id).update({ status: 'completed' });
+
+  await expect(panel).toContainText('Follow-up may not be needed');
 });
 
 test('a narrow window links to the list below the schedule', async ({ office }) => {

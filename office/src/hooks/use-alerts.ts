@@ -22,7 +22,7 @@ function useAttentionSource<Item>(name: SourceName, today: string, schema: z.Zod
   );
 }
 
-/** Returns the alerts of all days. Overlaps are found in the coming week and on `boardDate`. */
+/** Returns the alerts of all days. Future jobs are checked in the coming week and on `boardDate`. */
 export function useAlerts(boardDate: string) {
   const now = useCompanyClock();
   const dayJobs = useDayJobs(boardDate);
@@ -33,17 +33,19 @@ export function useAlerts(boardDate: string) {
   const signatures = useAttentionSource('signatures', now.date, signatureSchema);
 
   const records = { feedback: feedback.data ?? [], signatures: signatures.data ?? [] };
-  const recordJobIds = new Set(
-    [...records.feedback, ...records.signatures].map(({ jobId }) => jobId),
-  );
-  const recordJobs = useQueries({ queries: [...recordJobIds].map(createJobQueryOptions) });
-
   const jobQueries = [dayJobs, upcomingJobs, overdueJobs, reportedJobs];
-  const jobs = [...jobQueries, ...recordJobs].flatMap((query) => query.data ?? []);
+  const listedJobs = jobQueries.flatMap((query) => query.data ?? []);
+  const linkedJobIds = new Set([
+    ...[...records.feedback, ...records.signatures].map(({ jobId }) => jobId),
+    ...listedJobs.flatMap(({ previousJobId }) => previousJobId ?? []),
+  ]);
+  const linkedJobs = useQueries({ queries: [...linkedJobIds].map(createJobQueryOptions) });
+
+  const jobs = [...listedJobs, ...linkedJobs.flatMap((query) => query.data ?? [])];
   const limitedQueries = [overdueJobs, reportedJobs, feedback, signatures];
 
   return {
-    ...combineQueryStates([...jobQueries, ...recordJobs, feedback, signatures]),
+    ...combineQueryStates([...jobQueries, ...linkedJobs, feedback, signatures]),
     alerts: findAlerts({ jobs, ...records }, now),
     hasMore: limitedQueries.some((query) => query.data?.length === ATTENTION_QUERY_LIMIT),
   };

@@ -1,7 +1,12 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { readDocument } from '../../../../test/support/emulators';
-import { buildJobFields, buildRefusal, test } from '../../../../test/support/office-commands';
-import { seedFeedback, seedJob } from '../../../../test/support/seed';
+import {
+  buildJobFields,
+  buildRefusal,
+  readPushedTokens,
+  test,
+} from '../../../../test/support/office-commands';
+import { seedDevice, seedFeedback, seedJob } from '../../../../test/support/seed';
 
 const jobId = crypto.randomUUID();
 
@@ -81,4 +86,49 @@ test('refuses a job that the installer completed meanwhile', async ({ runCommand
   await expect(
     runCommand('bookFollowUp', buildBooking(previousJob, installer)),
   ).rejects.toMatchObject(buildRefusal('status_conflict'));
+});
+
+describe('handling the alert of a step that arrived after the booking', () => {
+  const panes = [{ position: 'Left', widthMm: 1175, heightMm: 2040 }];
+
+  async function handleLateStep(runCommand, installer) {
+    const previousJob = await seedJob({ status: 'measure_issue' });
+    await runCommand('bookFollowUp', buildBooking(previousJob, installer));
+    await seedDevice(installer.id, { pushToken: 'next-installer' });
+    await seedFeedback(previousJob, { step: 'measure_differs', panes });
+    await runCommand('markAlertHandled', {
+      target: 'status',
+      jobId: previousJob.id,
+      expectedStatus: 'measure_issue',
+    });
+  }
+
+  test('copies its measurements to the follow-up', async ({ runCommand, installer }) => {
+    await handleLateStep(runCommand, installer);
+
+    expect((await readDocument('jobs', jobId)).earlierReports).toMatchObject([{ panes }]);
+  });
+
+  test("sends a push to the follow-up's installer", async ({ runCommand, installer }) => {
+    await handleLateStep(runCommand, installer);
+
+    expect(await readPushedTokens()).toEqual(['next-installer']);
+  });
+});
+
+test('cancelling the follow-up restores the alert of the earlier job', async ({
+  runCommand,
+  installer,
+}) => {
+  const previousJob = await seedJob({ status: 'measure_issue' });
+  await runCommand('bookFollowUp', buildBooking(previousJob, installer));
+
+  await runCommand('setJobStatus', {
+    jobId,
+    expectedStatus: 'scheduled',
+    status: 'cancelled',
+    reason: 'The pane was not delivered',
+  });
+
+  expect(await readDocument('jobs', previousJob.id)).toMatchObject({ isStatusHandled: false });
 });

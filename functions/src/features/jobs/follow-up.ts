@@ -1,6 +1,5 @@
 import { createFollowUpSchema } from '@glazeday/domain/commands/jobs';
-import { feedbackSchema } from '@glazeday/domain/feedback';
-import type { EarlierReport, Job } from '@glazeday/domain/job';
+import type { Job } from '@glazeday/domain/job';
 import { FOLLOW_UP_STATUSES } from '@glazeday/domain/statuses';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { requireActiveInstaller } from '../../core/active-installer';
@@ -9,6 +8,7 @@ import { getCollection } from '../../core/documents';
 import { createRefusal, parseInput } from '../../core/errors';
 import { buildJobDocument } from '../../core/new-job';
 import type { CommandContext } from '../../core/office-command';
+import { readEarlierReports } from './earlier-reports';
 import { commitAndPush, findJob, getJobReference, readJob } from './job-transaction';
 import { applyRepeatedSubmit } from './save-job';
 
@@ -22,13 +22,13 @@ export function bookFollowUp(input: unknown, context: CommandContext) {
     const previousJob = await readJob(transaction, previousJobId);
     await requireFollowUpAllowed(transaction, previousJob);
     await requireActiveInstaller(transaction, fields.installerId);
-    const reports = await readReports(transaction, previousJob);
+    const earlierReports = await readEarlierReports(transaction, previousJob);
 
     transaction.create(getJobReference(jobId), {
       ...buildJobDocument(jobId, fields),
       orderId: previousJob.orderId,
       previousJobId,
-      earlierReports: [...previousJob.earlierReports, ...reports],
+      earlierReports,
     });
     transaction.update(getJobReference(previousJobId), {
       followUpJobId: jobId,
@@ -53,20 +53,4 @@ async function requireFollowUpAllowed(transaction: Transaction, job: Job): Promi
   if (followUpJob.status !== 'cancelled') {
     throw createRefusal('follow_up_exists', `Job ${job.id} has the follow-up ${followUpJob.id}`);
   }
-}
-
-/** Returns the steps of `job` that carry a note or measurements, in the order of their arrival. */
-async function readReports(transaction: Transaction, job: Job): Promise<EarlierReport[]> {
-  const snapshot = await transaction.get(getCollection('feedback').where('jobId', '==', job.id));
-  return snapshot.docs
-    .toSorted((left, right) => left.createTime.toMillis() - right.createTime.toMillis())
-    .map((document) => feedbackSchema.parse(document.data()))
-    .filter((feedback) => feedback.note || feedback.panes.length > 0)
-    .map(({ id, visit, step, note, panes }) => ({
-      feedbackId: id,
-      date: job.pastVisits.find((pastVisit) => pastVisit.visit === visit)?.date ?? job.date,
-      step,
-      note,
-      panes,
-    }));
 }

@@ -1,12 +1,15 @@
+import type { AlertDismissal } from '@glazeday/domain/attention';
 import { handledAlertSchema, recordExclusionSchema } from '@glazeday/domain/commands/jobs';
+import type { Job } from '@glazeday/domain/job';
 import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../../core/audit';
 import { getCollection } from '../../core/documents';
 import { createRefusal, parseInput } from '../../core/errors';
 import type { CommandContext } from '../../core/office-command';
-import { getJobReference, readJob, requireStatus } from './job-transaction';
+import { updateFollowUpReports } from './earlier-reports';
+import { commitAndPush, getJobReference, readJob, requireStatus } from './job-transaction';
 
-// Neither command changes what a phone or the job form shows, so `version` and `updatedAt` stay.
+// No phone or job form shows the fields that these commands set, so `version` and `updatedAt` stay.
 
 export async function setRecordExcluded(input: unknown, context: CommandContext) {
   const { jobId, recordId, isExcluded } = parseInput(recordExclusionSchema, input);
@@ -26,23 +29,30 @@ export async function setRecordExcluded(input: unknown, context: CommandContext)
   return null;
 }
 
-export async function markAlertHandled(input: unknown, context: CommandContext) {
-  const alert = parseInput(handledAlertSchema, input);
-  await getFirestore().runTransaction(async (transaction) => {
-    const job = await readJob(transaction, alert.jobId);
-    const jobReference = getJobReference(job.id);
-    if (alert.target === 'status') {
-      requireStatus(job, alert.expectedStatus);
-      transaction.update(jobReference, { isStatusHandled: true });
-    } else if (alert.target === 'key') {
-      transaction.update(jobReference, { handledAlertKeys: FieldValue.arrayUnion(alert.key) });
-    } else {
-      const record = await requireJobRecord(transaction, [alert.target], alert);
-      transaction.update(record.ref, { needsAttention: false });
-    }
+export function markAlertHandled(input: unknown, context: CommandContext) {
+  const dismissal = parseInput(handledAlertSchema, input);
+  return commitAndPush(context, async (transaction) => {
+    const job = await readJob(transaction, dismissal.jobId);
+    const { reference, fields } = await buildDismissalUpdate(transaction, job, dismissal);
+    // A step cannot write to another job, so its alert is the server's first chance to copy it.
+    const installerIds = await updateFollowUpReports(transaction, job);
+    transaction.update(reference, fields);
     writeAuditEntry(transaction, context, { jobId: job.id });
+    return installerIds;
   });
-  return null;
+}
+
+async function buildDismissalUpdate(transaction: Transaction, job: Job, dismissal: AlertDismissal) {
+  const reference = getJobReference(job.id);
+  if (dismissal.target === 'status') {
+    requireStatus(job, dismissal.expectedStatus);
+    return { reference, fields: { isStatusHandled: true } };
+  }
+  if (dismissal.target === 'key') {
+    return { reference, fields: { handledAlertKeys: FieldValue.arrayUnion(dismissal.key) } };
+  }
+  const record = await requireJobRecord(transaction, [dismissal.target], dismissal);
+  return { reference: record.ref, fields: { needsAttention: false } };
 }
 
 async function requireJobRecord(

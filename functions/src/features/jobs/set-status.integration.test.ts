@@ -1,3 +1,5 @@
+import { jobSchema } from '@glazeday/domain/job';
+import { getInvoiceableVisits, getReadyVisits } from '@glazeday/domain/visits';
 import { expect } from 'vitest';
 import { readDocument } from '../../../../test/support/emulators';
 import { buildRefusal, readAuditEntries, test } from '../../../../test/support/office-commands';
@@ -37,6 +39,24 @@ test('a status corrected to an ended one is ready to invoice', async ({ runComma
   expect(await readDocument('jobs', job.id)).toMatchObject({ status: 'completed', ...UNEXPORTED });
 });
 
+test('a visit corrected to on site is ready to invoice once the job is moved', async ({
+  runCommand,
+  installer,
+}) => {
+  const job = await seedJob({ installerId: installer.id, date: '2027-03-01' });
+  await runCommand('setJobStatus', buildChange(job, 'on_site'));
+
+  await runCommand('updateJob', {
+    jobId: job.id,
+    expectedVersion: 2,
+    expectedStatus: 'on_site',
+    fields: { ...job, date: '2027-03-02' },
+  });
+
+  const movedJob = jobSchema.parse(await readDocument('jobs', job.id));
+  expect(getReadyVisits(movedJob)).toMatchObject([{ date: '2027-03-01', status: 'on_site' }]);
+});
+
 test('a cancelled job without site records is not ready to invoice', async ({ runCommand }) => {
   const job = await seedJob({ status: 'completed', ...UNEXPORTED });
 
@@ -62,6 +82,7 @@ test('a reset to scheduled starts one new visit, even if repeated', async ({
   installer,
 }) => {
   const job = await seedJob({ installerId: installer.id, status: 'customer_absent' });
+  await seedFeedback(job);
 
   await runCommand('setJobStatus', buildChange(job, 'scheduled'));
   await runCommand('setJobStatus', buildChange(job, 'scheduled'));
@@ -70,6 +91,15 @@ test('a reset to scheduled starts one new visit, even if repeated', async ({
     visit: 2,
     pastVisits: [{ visit: 1, status: 'customer_absent' }],
   });
+});
+
+test('a correction that is reset leaves no visit to invoice', async ({ runCommand, installer }) => {
+  const job = await seedJob({ installerId: installer.id });
+  await runCommand('setJobStatus', buildChange(job, 'completed'));
+
+  await runCommand('setJobStatus', buildChange({ ...job, status: 'completed' }, 'scheduled'));
+
+  expect(getInvoiceableVisits(jobSchema.parse(await readDocument('jobs', job.id)))).toEqual([]);
 });
 
 test('refuses to reopen the job of an inactive installer', async ({ runCommand }) => {

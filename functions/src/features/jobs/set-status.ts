@@ -2,6 +2,7 @@ import { getFieldChanges } from '@glazeday/domain/audit';
 import { jobStatusChangeSchema } from '@glazeday/domain/commands/jobs';
 import type { Job } from '@glazeday/domain/job';
 import { isOpenStatus, type JobStatus } from '@glazeday/domain/statuses';
+import { getVisitExportTime, hasAttendedStatus } from '@glazeday/domain/visits';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { requireActiveInstaller } from '../../core/active-installer';
 import { writeAuditEntry } from '../../core/audit';
@@ -25,10 +26,12 @@ export function setJobStatus(input: unknown, context: CommandContext) {
     if (job.status === status) return [];
     requireStatus(job, expectedStatus);
     if (isOpenStatus(status)) await requireActiveInstaller(transaction, job.installerId);
-    const unexportedVisits = await getUnexportedVisits(transaction, job, status);
+    const hasRecords = await hasSiteRecords(transaction, job);
+    const unexportedVisits = getUnexportedVisits(job, status, hasRecords);
+    if (status === 'cancelled') await restorePreviousJobAlert(transaction, job);
 
     transaction.update(getJobReference(jobId), {
-      ...(status === 'scheduled' && buildNextVisit(job)),
+      ...(status === 'scheduled' && buildReset(job, hasRecords)),
       status,
       isStatusHandled: false,
       unexportedVisits,
@@ -43,13 +46,28 @@ export function setJobStatus(input: unknown, context: CommandContext) {
 }
 
 /**
- * A visit that the office declares ended is ready to invoice even without a record from the site.
- * Cancelling or reopening the job withdraws that declaration, but never hides a record.
+ * A visit that the office declares attended needs an export even without a record from the site.
+ * Cancelling or resetting the job withdraws that declaration, but never hides a record.
  */
-async function getUnexportedVisits(transaction: Transaction, job: Job, status: JobStatus) {
+function getUnexportedVisits(job: Job, status: JobStatus, hasRecords: boolean): number[] {
   const otherVisits = job.unexportedVisits.filter((visit) => visit !== job.visit);
-  if (!isOpenStatus(status) && status !== 'cancelled') return [...otherVisits, job.visit];
-  return (await hasSiteRecords(transaction, job)) ? job.unexportedVisits : otherVisits;
+  if (hasAttendedStatus({ status })) return [...otherVisits, job.visit];
+  return hasRecords ? job.unexportedVisits : otherVisits;
+}
+
+/** A withdrawn status is not archived, because exports would list its visit as attended. */
+function buildReset(job: Job, hasRecords: boolean) {
+  const isWithdrawn =
+    hasAttendedStatus(job) && !hasRecords && getVisitExportTime(job, job.visit) === null;
+  return buildNextVisit(isWithdrawn ? { ...job, status: 'scheduled' } : job);
+}
+
+/** Booking `followUpJob` resolved the previous job's alert, so cancelling it reverts that. */
+async function restorePreviousJobAlert(transaction: Transaction, followUpJob: Job): Promise<void> {
+  if (followUpJob.previousJobId === null) return;
+  const previousJob = await readJob(transaction, followUpJob.previousJobId);
+  if (previousJob.followUpJobId !== followUpJob.id) return;
+  transaction.update(getJobReference(previousJob.id), { isStatusHandled: false });
 }
 
 async function hasSiteRecords(transaction: Transaction, job: Job): Promise<boolean> {

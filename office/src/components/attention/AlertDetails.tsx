@@ -57,6 +57,8 @@ export function AlertDetails({ alert }: { alert: Alert }) {
     }
     case 'overdue':
       return <p>{job.status === 'on_site' ? t('attention.noResult') : t('attention.noArrival')}</p>;
+    case 'obsolete_follow_up':
+      return <p>{t('attention.previousJobCompleted')}</p>;
     case 'overlap': {
       const { otherJob } = alert;
       return (

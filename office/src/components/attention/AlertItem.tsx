@@ -5,6 +5,7 @@ import { FOLLOW_UP_STATUSES } from '@glazeday/domain/statuses';
 import {
   CalendarClock,
   CalendarPlus,
+  CalendarX,
   Check,
   CircleSlash,
   ClockAlert,
@@ -21,6 +22,7 @@ import { Link } from 'react-router';
 import { useInstallerName } from '../../hooks/use-company';
 import { useCompanyClock } from '../../hooks/use-company-clock';
 import { useFormatters } from '../../hooks/use-formatters';
+import { useHasFollowUp } from '../../hooks/use-job';
 import { useOfficeCommand } from '../../hooks/use-office-command';
 import { Button, IconButton } from '../ui/Button';
 import { IconBadge, type IconBadgeProps } from '../ui/IconBadge';
@@ -33,6 +35,7 @@ const BADGES: Record<AlertKind, IconBadgeProps> = {
   not_applied: { icon: CircleSlash, tone: 'danger' },
   overlap: { icon: Layers, tone: 'time' },
   overdue: { icon: History, tone: 'time' },
+  obsolete_follow_up: { icon: CalendarX, tone: 'time' },
   measure_issue: { icon: Ruler, tone: 'time' },
   follow_up: { icon: CalendarClock, tone: 'time' },
   reservations: { icon: PenLine, tone: 'time' },
@@ -65,6 +68,7 @@ export function AlertItem({ alert, isJobShown, onBookFollowUp }: AlertItemProps)
   const titleId = useId();
   const bodyId = useId();
   const markHandled = useOfficeCommand('markAlertHandled');
+  const hasFollowUp = useHasFollowUp(alert.job);
   const needsFollowUp = FOLLOW_UP_STATUSES.some((status) => status === alert.kind);
 
   function handleDismiss(event: MouseEvent) {
@@ -93,7 +97,8 @@ export function AlertItem({ alert, isJobShown, onBookFollowUp }: AlertItemProps)
       <div id={bodyId} className="space-y-1 pl-10.5">
         {isJobShown && <JobSummary job={alert.job} />}
         <AlertDetails alert={alert} />
-        {isJobShown && needsFollowUp && (
+        {needsFollowUp && hasFollowUp && <p>{t('attention.followUpExists')}</p>}
+        {isJobShown && needsFollowUp && !hasFollowUp && (
           <Button
             variant="secondary"
             size="sm"

@@ -3,7 +3,7 @@ import { FOLLOW_UP_STATUSES } from '@glazeday/domain/statuses';
 import { CalendarPlus, Pencil } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOrderJobs } from '../../hooks/use-job-records';
+import { useHasFollowUp } from '../../hooks/use-job';
 import { ExportJobButton } from '../invoicing/ExportJobButton';
 import { EditJobDialog } from '../jobs/EditJobDialog';
 import { FollowUpDialog } from '../jobs/FollowUpDialog';
@@ -17,8 +17,7 @@ export function JobActions({ job }: { job: Job }) {
   const [openDialog, setOpenDialog] = useState<DialogName | null>(null);
   const closeDialog = () => setOpenDialog(null);
 
-  const followUpJob = useOrderJobs(job.orderId).data?.find(({ id }) => id === job.followUpJobId);
-  const hasFollowUp = job.followUpJobId !== null && followUpJob?.status !== 'cancelled';
+  const hasFollowUp = useHasFollowUp(job);
   const canBookFollowUp = FOLLOW_UP_STATUSES.includes(job.status) && !hasFollowUp;
 
   return (

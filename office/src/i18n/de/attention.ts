@@ -14,6 +14,7 @@ export const attention = {
     not_applied: 'Rückmeldung nicht übernommen',
     overlap: 'Termine überschneiden sich',
     overdue: 'Offen von einem früheren Tag',
+    obsolete_follow_up: 'Folgetermin eventuell unnötig',
     measure_issue: 'Maße weichen ab',
     follow_up: 'Folgetermin zu buchen',
     reservations: 'Abnahme unter Vorbehalt',
@@ -24,5 +25,8 @@ export const attention = {
   noResult: 'Der Monteur kam an, hat aber kein Ergebnis gemeldet.',
   overlapsWith: 'Überschneidung mit {{reference}}, {{slot}}.',
   reportedStep: '„{{step}}“ hat den Status nicht geändert.',
+  previousJobCompleted: 'Der frühere Auftrag wurde nach der Buchung dieses Folgetermins erledigt.',
+  followUpExists:
+    'Ein Folgetermin ist bereits gebucht. Markieren Sie dies als geklärt, um neue Notizen und Maße dorthin zu übernehmen.',
   markHandled: 'Als geklärt markieren',
 };

@@ -14,6 +14,7 @@ export const attention = {
     not_applied: 'Step not applied',
     overlap: 'Overlapping slots',
     overdue: 'Still open from an earlier day',
+    obsolete_follow_up: 'Follow-up may not be needed',
     measure_issue: 'Measurements differ',
     follow_up: 'Follow-up to book',
     reservations: 'Accepted with reservations',
@@ -24,5 +25,8 @@ export const attention = {
   noResult: 'The installer arrived but reported no result.',
   overlapsWith: 'Overlaps {{reference}}, {{slot}}.',
   reportedStep: '“{{step}}” did not change the status.',
+  previousJobCompleted: 'The earlier job was completed after this follow-up was booked.',
+  followUpExists:
+    'A follow-up is already booked. Mark this as handled to pass new notes and measurements on to it.',
   markHandled: 'Mark as handled',
 };
