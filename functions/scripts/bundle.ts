@@ -32,6 +32,7 @@ export async function bundleFunctions(
     splitting: true,
     platform: 'node',
     format: 'esm',
+    // `@glazeday/domain` is a devDependency, because no registry has it.
     external: Object.keys(manifest.dependencies),
     sourcemap: true,
     write: false,
