@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { openURL } from 'expo-linking';
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { openLink } from './open-link';
 
 interface LinkButtonProps {
   url: string;
@@ -17,7 +17,7 @@ interface LinkButtonProps {
 /** Hands `url` to the system, and says so if no app takes it. */
 export function LinkButton({ url, className, ...buttonProps }: LinkButtonProps) {
   const { t } = useTranslation();
-  const opening = useMutation({ mutationFn: () => openURL(url) });
+  const opening = useMutation({ mutationFn: () => openLink(url) });
   return (
     <View className={className}>
       <Button variant="outline" size="medium" onPress={() => opening.mutate()} {...buttonProps} />
