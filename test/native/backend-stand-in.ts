@@ -2,6 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { BackendError } from '../../phone/src/backend/backend';
 import { getToday, TEST_SETTINGS } from '../support/builders';
 
+const FOLLOW_UP_RULE = {
+  id: randomUUID(),
+  fromStatus: 'on_site',
+  step: 'follow_up',
+  toStatus: 'follow_up',
+  requiresNote: false,
+  requiresPhoto: false,
+  requiresSignature: false,
+};
+
 async function failRequest() {
   throw new BackendError('network', 'The stand-in accepts no records');
 }
@@ -25,7 +35,11 @@ export function createBackendStandIn(job) {
       today: getToday(),
     })),
     signIn: async () => ({
-      fetchSchedule: async () => ({ jobs: [job], rules: [], settings: TEST_SETTINGS }),
+      fetchSchedule: async () => ({
+        jobs: [job],
+        rules: [FOLLOW_UP_RULE],
+        settings: TEST_SETTINGS,
+      }),
       fetchRecords: async () => [],
       createRecord: failRequest,
       uploadFile: failRequest,

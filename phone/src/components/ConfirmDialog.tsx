@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { Button } from './Button';
 import { TapGuard } from './TapGuard';
 import { Text } from './Text';
@@ -28,6 +28,8 @@ export function ConfirmDialog({ isOpen, title, message, onCancel, ...props }: Co
       visible={isOpen}
       aria-label={title}
       onRequestClose={onCancel}
+      // While an input has the focus, the ScrollView consumes the first tap to blur it.
+      onShow={() => Keyboard.dismiss()}
     >
       <ScrollView
         className="bg-chrome/70"

@@ -14,6 +14,7 @@ import { IconButton } from './IconButton';
 import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 import { IsInSheetContext } from './TextField';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -43,6 +44,7 @@ export function Sheet({ title, hasUnsavedInput = false, onClose, children }: She
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const { scrollViewRef, contentRef, handleLayout } = useFocusedInputScroll();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const requestClose = useCallback(() => {
@@ -86,6 +88,8 @@ export function Sheet({ title, hasUnsavedInput = false, onClose, children }: She
         accessibilityLabel={null}
         topInset={insets.top}
         enablePanDownToClose={!hasUnsavedInput}
+        // By default, content that grows while the keyboard is open is covered and cannot scroll.
+        keyboardBehavior="fillParent"
         keyboardBlurBehavior="restore"
         containerComponent={SheetContainer}
         backdropComponent={renderBackdrop}
@@ -93,8 +97,19 @@ export function Sheet({ title, hasUnsavedInput = false, onClose, children }: She
         handleComponent={SheetHandle}
         onDismiss={onClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View role="dialog" aria-label={title} style={{ paddingBottom: insets.bottom }}>
+        <BottomSheetScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={handleLayout}
+        >
+          <View
+            ref={contentRef}
+            collapsable={false}
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={requestClose}
+            style={{ paddingBottom: insets.bottom }}
+          >
             <View className="flex-row items-center gap-2 pl-5 pr-2">
               <Text role="heading" variant="title" className="flex-1">
                 {title}

@@ -101,9 +101,16 @@ export function JobDetailScreen({ jobId }: { jobId: string }) {
   useMarkJobOpened(jobId);
   return (
     <>
-      <JobLoader jobId={jobId} title={t('jobs.detail.fallbackTitle')}>
-        {(detail) => <JobView detail={detail} flow={flow} />}
-      </JobLoader>
+      {/* The sheet's `accessibilityViewIsModal` has no effect on Android. */}
+      <View
+        collapsable={false}
+        importantForAccessibility={flow.sheetStep ? 'no-hide-descendants' : 'auto'}
+        className="flex-1"
+      >
+        <JobLoader jobId={jobId} title={t('jobs.detail.fallbackTitle')}>
+          {(detail) => <JobView detail={detail} flow={flow} />}
+        </JobLoader>
+      </View>
       {/* Outside the loader, so that typed text survives if the office removes the job. */}
       <StepSheets flow={flow} />
     </>

@@ -21,9 +21,9 @@ export function StatusPanel({ children }: PropsWithChildren) {
     >
       <View className="flex-1 gap-1.5">
         {children}
-        <View className="flex-row items-center gap-2">
+        <View aria-live="polite" collapsable={false} className="flex-row items-center gap-2">
           <Icon icon={icon} color={color} />
-          <Text aria-live="polite" variant="strong" color={color} className="shrink">
+          <Text variant="strong" color={color} className="shrink">
             {label}
           </Text>
         </View>
