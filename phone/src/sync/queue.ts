@@ -39,7 +39,7 @@ export function withRecordChanges<Item extends SiteRecord>(
 }
 
 /** Takes the item out of its lane, keeps it in the store and notifies the installer. */
-export function rejectItem(draft: StoreDraft, id: string, rejectionReason: RejectionReason): void {
+function rejectItem(draft: StoreDraft, id: string, rejectionReason: RejectionReason): void {
   const item = draft.records.get(id);
   if (!item) return;
   draft.records.set(id, {
