@@ -1,5 +1,12 @@
 import { firestore } from '../support/emulators';
-import { seedCompany, seedFeedback, seedInstaller, seedJob, seedSignature } from '../support/seed';
+import {
+  seedCompany,
+  seedDocument,
+  seedFeedback,
+  seedInstaller,
+  seedJob,
+  seedSignature,
+} from '../support/seed';
 import { expect, test } from './support/fixtures';
 import { openConsole, setCompanyTime } from './support/office';
 
@@ -126,6 +133,16 @@ test('a follow-up is questioned when its earlier job is completed', async ({ off
   await firestore.collection('jobs').doc(job.id).update({ status: 'completed' });
 
   await expect(panel).toContainText('Follow-up may not be needed');
+});
+
+test('a deletion request is shown on the board', async ({ office }) => {
+  await seedDocument('deletionRequests', { id: installerId, installerId, requestedAt: new Date() });
+
+  await openConsole(office);
+
+  await expect(office.getByRole('status').filter({ hasText: 'Jonas Keller' })).toContainText(
+    /delet/i,
+  );
 });
 
 test('a narrow window links to the list below the schedule', async ({ office }) => {

@@ -2,11 +2,13 @@ import type { JobFields } from '@glazeday/domain/commands/jobs';
 import { Plus } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
 import { AttentionLink } from '../components/attention/AttentionLink';
 import { AttentionPanel } from '../components/attention/AttentionPanel';
 import { DayBoard } from '../components/board/DayBoard';
 import { DayPicker } from '../components/board/DayPicker';
 import { SetupChecklist } from '../components/board/SetupChecklist';
+import { DeletionRequests } from '../components/installers/DeletionRequests';
 import { NewJobDialog } from '../components/jobs/NewJobDialog';
 import { Button } from '../components/ui/Button';
 import { PageHeader } from '../components/ui/PageHeader';
@@ -15,6 +17,7 @@ import { useFormatters } from '../hooks/use-formatters';
 
 export function DayBoardPage() {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   const { formatLongDate } = useFormatters();
   const { date, today, setDate } = useBoardDate();
   const [newJobDefaults, setNewJobDefaults] = useState<Partial<JobFields> | null>(null);
@@ -34,6 +37,7 @@ export function DayBoardPage() {
         }
       />
       <SetupChecklist />
+      <DeletionRequests onReview={() => void navigate('/installers')} />
       <AttentionLink boardDate={date} />
       <div className="grid grid-cols-1 items-start gap-5 xl:grid-cols-[minmax(0,1fr)_20rem]">
         <DayBoard date={date} onCreateJob={setNewJobDefaults} />
