@@ -4,11 +4,10 @@ import type {
   OfficeCommandResult,
 } from '@glazeday/domain/api/office';
 import { COLLECTIONS } from '@glazeday/domain/collections';
-import { initializeApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
 import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
-import { FIREBASE_OPTIONS, getFunctionsUrl, getOrigin, type Ports } from './addresses';
+import { getFunctionsUrl, type Ports } from './addresses';
 import { connectAdmin } from './admin';
+import { createSignedInApp } from './sign-in';
 
 /** The test login of the office console. */
 export const DISPATCHER = { id: 'dispatcher', email: 'dispatcher@glaserei.example' };
@@ -28,10 +27,7 @@ export async function createDispatcherToken(ports: Ports): Promise<string> {
 }
 
 export async function signInDispatcher(ports: Ports) {
-  const app = initializeApp(FIREBASE_OPTIONS, crypto.randomUUID());
-  const auth = getAuth(app);
-  connectAuthEmulator(auth, getOrigin(ports.auth), { disableWarnings: true });
-  const { user } = await signInWithCustomToken(auth, await createDispatcherToken(ports));
+  const { app, user } = await createSignedInApp(ports, await createDispatcherToken(ports));
   const commandUrl = `${getFunctionsUrl(ports.functions)}/runOfficeCommand`;
 
   async function runCommand<Name extends OfficeCommandName>(

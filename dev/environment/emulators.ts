@@ -101,7 +101,7 @@ async function countFunctionLoads(ports: Ports): Promise<number> {
   return log.match(/Loaded functions definitions|Failed to load function/g)?.length ?? 0;
 }
 
-export async function reloadFunctions(ports: Ports): Promise<void> {
+async function reloadFunctions(ports: Ports): Promise<void> {
   const previousLoadCount = await countFunctionLoads(ports);
   const { hasChanged } = await buildDevFunctions(ports);
   if (!hasChanged) return;

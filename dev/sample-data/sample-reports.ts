@@ -1,11 +1,21 @@
 import type { UploadQuery } from '@glazeday/domain/api/media';
-import { getCompanyDateTime, getSlotMinutes, toWallClockMinutes } from '@glazeday/domain/calendar';
+import {
+  getCompanyDateTime,
+  getSlotMinutes,
+  MINUTE_MS,
+  toWallClockMinutes,
+} from '@glazeday/domain/calendar';
 import type { Feedback } from '@glazeday/domain/feedback';
 import type { Job } from '@glazeday/domain/job';
 import { createDefaultRule } from '@glazeday/domain/starter-rules';
 import type { Step } from '@glazeday/domain/statuses';
 import type { Backend, SignedInClient } from '../../phone/src/backend/backend';
-import { buildFeedback, buildPhoto, buildSignature } from '../../test/support/builders';
+import {
+  buildDeviceCheck,
+  buildFeedback,
+  buildPhoto,
+  buildSignature,
+} from '../../test/support/builders';
 import { computeSha256, createJpeg, createSignaturePng } from '../../test/support/images';
 import { SAMPLE_SETTINGS, type SampleJob } from './sample-day';
 
@@ -28,16 +38,7 @@ export async function activateSampleDevice(backend: Backend, code: string): Prom
     deviceName: 'Van phone',
     activationSecret: crypto.randomUUID(),
   });
-  await backend.checkDevice({
-    deviceId,
-    deviceToken,
-    needsCustomToken: false,
-    knownRevision: null,
-    unsentCount: 0,
-    pushToken: null,
-    changedJobIds: [],
-    receivedJobs: [],
-  });
+  await backend.checkDevice(buildDeviceCheck({ deviceId, deviceToken }));
   return { deviceId, client: await backend.signIn(customToken, new AbortController().signal) };
 }
 
@@ -101,7 +102,7 @@ export async function sendSampleReports(
   const now = getCompanyDateTime(Date.now(), SAMPLE_SETTINGS.timeZone);
   const currentMinute = toWallClockMinutes(now.date, now.time);
   const toInstant = (minute: number) =>
-    new Date(Date.now() - (currentMinute - minute) * 60_000).toISOString();
+    new Date(Date.now() - (currentMinute - minute) * MINUTE_MS).toISOString();
   const slot = getSlotMinutes(job);
 
   if (currentMinute < slot.start) return;

@@ -5,7 +5,7 @@ export interface MediaFile {
 
 /** Private storage for photos and signatures. The company supplies the implementation. */
 export interface MediaStore {
-  /** Stores `file` atomically and returns its object key. Repeating a call is safe. */
+  /** Stores `file` atomically and returns its object key. Must be idempotent. */
   put(id: string, file: MediaFile): Promise<string>;
   /** Returns null if no object has `key`. */
   get(key: string): Promise<MediaFile | null>;

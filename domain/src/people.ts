@@ -46,4 +46,3 @@ export const deletionRequestSchema = z.object({
   installerId: idSchema,
   requestedAt: instantSchema,
 });
-export type DeletionRequest = z.infer<typeof deletionRequestSchema>;

@@ -9,10 +9,8 @@ export const MAX_WORK_DESCRIPTION_LENGTH = 2000;
 export const MAX_SUMMARY_LINE_LENGTH = 500;
 
 export const signerRoleSchema = z.enum(['client', 'authorised_agent', 'tenant', 'other']);
-export type SignerRole = z.infer<typeof signerRoleSchema>;
 
 export const acceptanceSchema = z.enum(['accepted', 'with_reservations']);
-export type Acceptance = z.infer<typeof acceptanceSchema>;
 
 /** The texts exactly as the customer saw them, so that a later job edit cannot change them. */
 export const signedSummarySchema = z.object({

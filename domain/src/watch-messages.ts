@@ -51,7 +51,7 @@ export type WatchDay = z.infer<typeof watchDaySchema>;
 
 export const watchSnapshotSchema = z.object({
   version: versionSchema,
-  /** `sequence` orders the snapshots of one `launchId`. The phone's clock orders nothing. */
+  /** `sequence` orders the snapshots of one `launchId`. Timestamps are not used for ordering. */
   launchId: z.string(),
   sequence: z.int(),
   phoneState: z.enum(['active', 'not_activated', 'locked']),

@@ -1,4 +1,6 @@
+import type { DeviceCheckRequest, DeviceCredentials } from '@glazeday/domain/api/device';
 import { getCompanyDate } from '@glazeday/domain/calendar';
+import type { JobFields } from '@glazeday/domain/commands/jobs';
 import type { CompanySettings } from '@glazeday/domain/company-settings';
 import { feedbackSchema, type Feedback } from '@glazeday/domain/feedback';
 import { jobSchema, type Job } from '@glazeday/domain/job';
@@ -26,17 +28,11 @@ export function getNoonTimeZone() {
   return `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
 }
 
-export function buildJob(overrides: Partial<Job> = {}) {
-  const id = overrides.id ?? crypto.randomUUID();
-  const installerId = overrides.installerId ?? crypto.randomUUID();
-  const now = new Date().toISOString();
-  return jobSchema.parse({
-    id,
-    orderId: id,
+export function buildJobFields(installerId: string, overrides: Partial<JobFields> = {}): JobFields {
+  return {
     reference: 'A-1041',
     installerId,
-    installerIds: [installerId],
-    date: getToday(),
+    date: '2027-03-01',
     slotStart: '08:00',
     slotEnd: '10:00',
     street: 'Lindenallee 12',
@@ -45,9 +41,22 @@ export function buildJob(overrides: Partial<Job> = {}) {
     contactName: 'Petra Vogel',
     contactPhone: '+493023125001',
     priority: 'normal',
-    status: 'scheduled',
     workDescription: 'Replace the shop window',
     notes: '',
+    ...overrides,
+  };
+}
+
+export function buildJob(overrides: Partial<Job> = {}) {
+  const id = overrides.id ?? crypto.randomUUID();
+  const installerId = overrides.installerId ?? crypto.randomUUID();
+  const now = new Date().toISOString();
+  return jobSchema.parse({
+    ...buildJobFields(installerId, { date: getToday() }),
+    id,
+    orderId: id,
+    installerIds: [installerId],
+    status: 'scheduled',
     version: 1,
     visit: 1,
     createdAt: now,
@@ -114,4 +123,18 @@ export function buildSignature(job: Job, overrides: Partial<Signature> = {}) {
     signedAt: new Date().toISOString(),
     ...overrides,
   });
+}
+
+export function buildDeviceCheck(
+  fields: DeviceCredentials & Partial<DeviceCheckRequest>,
+): DeviceCheckRequest {
+  return {
+    needsCustomToken: false,
+    knownRevision: null,
+    unsentCount: 0,
+    pushToken: null,
+    changedJobIds: [],
+    receivedJobs: [],
+    ...fields,
+  };
 }

@@ -1,9 +1,10 @@
 import { parseRefusal } from '@glazeday/domain/api/errors';
 import { initializeApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
 import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
-import { FIREBASE_OPTIONS, getFunctionsUrl, getOrigin } from '../../dev/environment/addresses';
+import { FIREBASE_OPTIONS, getFunctionsUrl } from '../../dev/environment/addresses';
+import { createSignedInApp } from '../../dev/environment/sign-in';
 import { TEST_PORTS } from '../../dev/environment/test-ports';
+import { buildDeviceCheck } from './builders';
 import { auth } from './emulators';
 import { computeSha256 } from './images';
 import { seedDevice } from './seed';
@@ -24,18 +25,6 @@ export function callDeviceCheck({ id, deviceId = id, deviceToken }, overrides = 
   return callFunction('checkDevice', buildDeviceCheck({ deviceId, deviceToken, ...overrides }));
 }
 
-export function buildDeviceCheck(overrides) {
-  return {
-    needsCustomToken: false,
-    knownRevision: null,
-    unsentCount: 0,
-    pushToken: null,
-    changedJobIds: [],
-    receivedJobs: [],
-    ...overrides,
-  };
-}
-
 /** Resolves to the reason of the refusal, or to 'accepted'. */
 export function getCallOutcome(call: Promise<unknown>) {
   return call.then(
@@ -45,9 +34,7 @@ export function getCallOutcome(call: Promise<unknown>) {
 }
 
 export async function signInWithToken(customToken) {
-  const app = initializeApp(FIREBASE_OPTIONS, crypto.randomUUID());
-  connectAuthEmulator(getAuth(app), getOrigin(TEST_PORTS.auth), { disableWarnings: true });
-  const { user } = await signInWithCustomToken(getAuth(app), customToken);
+  const { app, user } = await createSignedInApp(TEST_PORTS, customToken);
   const { token: idToken, claims } = await user.getIdTokenResult();
   return { app, idToken, claims };
 }

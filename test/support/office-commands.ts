@@ -21,25 +21,6 @@ export const test = baseTest.extend({
   installer: async ({}, provide) => provide(await seedInstaller()),
 });
 
-export function buildJobFields(installerId, overrides = {}) {
-  return {
-    reference: 'A-1041',
-    installerId,
-    date: '2027-03-01',
-    slotStart: '08:00',
-    slotEnd: '10:00',
-    street: 'Lindenallee 12',
-    postcode: '01067',
-    city: 'Dresden',
-    contactName: 'Petra Vogel',
-    contactPhone: '+493023125001',
-    priority: 'normal',
-    workDescription: 'Replace the shop window',
-    notes: '',
-    ...overrides,
-  };
-}
-
 /** Returns the shape of a callable error, for `rejects.toMatchObject`. */
 export function buildRefusal(reason, fields = {}) {
   return { details: { reason, fields } };

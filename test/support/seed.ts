@@ -1,12 +1,9 @@
-import { randomBytes, randomInt } from 'node:crypto';
-import {
-  ACTIVATION_CODE_ALPHABET,
-  ACTIVATION_CODE_LENGTH,
-  ACTIVATION_CODE_LIFETIME_MS,
-} from '@glazeday/domain/activation-code';
+import { randomBytes } from 'node:crypto';
+import { ACTIVATION_CODE_LIFETIME_MS } from '@glazeday/domain/activation-code';
 import { COMPANY_SETTINGS_PATH } from '@glazeday/domain/collections';
 import { STARTER_RULES } from '@glazeday/domain/starter-rules';
 import { createLocalMediaStore } from '../../dev/functions/local-media-store';
+import { generateActivationCode } from '../../functions/src/features/people/generate-code';
 import { buildFeedback, buildJob, buildPhoto, buildSignature, TEST_SETTINGS } from './builders';
 import { firestore, MEDIA_DIRECTORY } from './emulators';
 import { computeSha256, createJpeg, createSignaturePng } from './images';
@@ -68,10 +65,7 @@ export async function seedDevice(installerId, overrides = {}) {
 }
 
 export async function seedActivationCode(installerId, overrides = {}) {
-  const code = Array.from(
-    { length: ACTIVATION_CODE_LENGTH },
-    () => ACTIVATION_CODE_ALPHABET[randomInt(ACTIVATION_CODE_ALPHABET.length)],
-  ).join('');
+  const code = generateActivationCode();
   const expiresAt = new Date(Date.now() + ACTIVATION_CODE_LIFETIME_MS);
   const record = { code, installerId, expiresAt, usedAt: null, ...overrides };
   await seedDocument('activationCodes', record, code);

@@ -15,7 +15,7 @@ export type ActivationForm = z.input<typeof activationFormSchema>;
 
 /** Input of the `activateDevice` callable, which needs no sign-in. */
 export const activationRequestSchema = activationFormSchema.extend({
-  /** Stored by the phone before the request, so that it can repeat the request after a lost reply. */
+  /** Persisted by the phone before the request, so that a retry after a lost response succeeds. */
   activationSecret: secretSchema,
 });
 export type ActivationRequest = z.input<typeof activationRequestSchema>;

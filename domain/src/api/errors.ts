@@ -18,8 +18,8 @@ export const refusalReasonSchema = z.enum([
 export type RefusalReason = z.infer<typeof refusalReasonSchema>;
 
 /**
- * The `details` of every error that a callable function throws on purpose. An error without them
- * came from the network or a proxy and proves nothing.
+ * The `details` of every error that a callable function throws deliberately. An error without them
+ * is a transport or internal failure, and the outcome of the call is unknown.
  */
 export const refusalSchema = z.object({
   reason: refusalReasonSchema,

@@ -6,7 +6,7 @@ import type { PeopleCommands } from '../commands/people';
 
 /**
  * The `runOfficeCommand` callable takes `{ command, input }`. One function serves all commands, so
- * that one warm instance spares the dispatcher a cold start for each kind of change.
+ * that a rarely used command does not incur its own cold start.
  */
 export type OfficeCommands = JobCommands &
   PeopleCommands &

@@ -11,7 +11,6 @@ const visitSnapshotSchema = z.object({
   /** Records are never deleted, so an equal count means an equal set of records. */
   recordCount: z.int(),
 });
-export type VisitSnapshot = z.infer<typeof visitSnapshotSchema>;
 
 const jobSnapshotSchema = z.object({ jobId: idSchema, visits: z.array(visitSnapshotSchema) });
 export type JobSnapshot = z.infer<typeof jobSnapshotSchema>;

@@ -17,7 +17,7 @@ const PRIORITY_BY_KEYWORD = createKeywordMap({
   emergency: 'Emergency, Emergency service, Notdienst, Notfall',
 });
 
-/** Refuses text that a spreadsheet or an earlier conversion has destroyed. */
+/** Rejects text that a spreadsheet's type conversion or a wrong encoding has corrupted. */
 export function parseTextField(cell: Cell): FieldResult {
   const text = getCellText(cell);
   if (cell instanceof Date || SCIENTIFIC_NOTATION.test(text)) return { problem: 'converted_value' };

@@ -20,7 +20,7 @@ export interface ResolvedRow {
   fields: JobFields;
 }
 
-/** A name that does not match exactly one of `installers` becomes a question, never a guess. */
+/** A name that does not match exactly one of `installers` is returned in `questions`. */
 export function resolveInstallers(
   sheetRows: readonly SheetRow[],
   installers: readonly Pick<Installer, 'id' | 'displayName'>[],

@@ -9,7 +9,7 @@ function subscribeToNetwork(onChange: () => void) {
   return onlineManager.subscribe(onChange);
 }
 
-/** The browser notices a lost network at once; only Firestore notices a lost uplink. */
+/** The browser detects a lost link immediately; only Firestore detects an unreachable server. */
 export function useIsConnected(): boolean {
   const isBrowserOnline = useSyncExternalStore(subscribeToNetwork, () => onlineManager.isOnline());
   const { data: isFirestoreConnected = true } = useQuery(

@@ -3,7 +3,7 @@ import { formatAddress } from '@glazeday/domain/job';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { EarlierReportsCard } from '../components/review/EarlierReportsCard';
-import { JobActions } from '../components/review/JobActions';
+import { ReviewToolbar } from '../components/review/ReviewToolbar';
 import { JobDetailsCard } from '../components/review/JobDetailsCard';
 import { JobRecordCards } from '../components/review/JobRecordCards';
 import { ReviewColumns } from '../components/review/ReviewColumns';
@@ -33,7 +33,7 @@ function JobReview({ jobId }: { jobId: string }) {
           </>
         }
         description={formatAddress(job)}
-        actions={<JobActions job={job} />}
+        actions={<ReviewToolbar job={job} />}
       />
       <ReviewColumns
         details={

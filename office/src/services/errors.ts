@@ -11,7 +11,7 @@ export function isPermissionDenied(error: unknown): boolean {
 }
 
 /** Returns a translated message for the dispatcher. */
-export function describeError(error: unknown): string {
+export function translateError(error: unknown): string {
   const refusal = parseRefusal(error);
   if (refusal) return t(`common.refusal.${refusal.reason}`);
   return navigator.onLine ? t('common.errors.unexpected') : t('common.errors.offline');

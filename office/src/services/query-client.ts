@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { getAuth } from 'firebase/auth';
-import { describeError, isPermissionDenied } from './errors';
+import { translateError, isPermissionDenied } from './errors';
 import { stopListener } from './live-queries';
 import { showErrorToast } from './toasts';
 
@@ -20,7 +20,7 @@ function reportRequestError(error: Error, meta: RequestMeta | undefined): void {
   // The rules deny a read only without a membership, which has a screen of its own.
   if (isPermissionDenied(error) || meta?.isErrorHandled?.(error)) return;
   console.error(error);
-  showErrorToast(describeError(error));
+  showErrorToast(translateError(error));
 }
 
 /** The client reports every failed query and mutation, and drops all loaded data on sign-out. */

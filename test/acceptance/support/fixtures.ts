@@ -6,7 +6,7 @@ import { resetEmulators } from '../../support/emulators';
 
 export const HUB_ORIGIN = getOrigin(TEST_PORTS.hub);
 export const PHONE_ORIGIN = getOrigin(TEST_PORTS.phone);
-export const OFFICE_ORIGIN = getOrigin(TEST_PORTS.office);
+const OFFICE_ORIGIN = getOrigin(TEST_PORTS.office);
 
 /** Operates the dev page's network switch. The phone page can still be reloaded while it is off. */
 export async function setPhoneNetwork(state: 'online' | 'offline') {

@@ -6,7 +6,12 @@ import { stepRuleSchema, type StepRule } from '@glazeday/domain/step-rules';
 import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { writeAuditEntry } from '../../core/audit';
-import { getCollection, getSettingsReference, incrementRevision } from '../../core/documents';
+import {
+  getCollection,
+  getSettingsReference,
+  incrementRevision,
+  parseDocuments,
+} from '../../core/documents';
 import { parseInput } from '../../core/errors';
 import type { CommandContext } from '../../core/office-command';
 import { pushToActiveDevices } from '../../core/push';
@@ -34,7 +39,7 @@ export async function saveStepRules(input: unknown, context: CommandContext) {
   const collection = getCollection('stepRules');
   await getFirestore().runTransaction(async (transaction) => {
     const snapshot = await transaction.get(collection);
-    const storedRules = snapshot.docs.map((document) => stepRuleSchema.parse(document.data()));
+    const storedRules = parseDocuments(stepRuleSchema, snapshot);
     const removedRules = storedRules.filter(({ id }) => !rules.some((rule) => rule.id === id));
 
     for (const rule of removedRules) transaction.delete(collection.doc(rule.id));

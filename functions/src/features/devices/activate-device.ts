@@ -34,7 +34,7 @@ function createPendingDevice(
   return device;
 }
 
-/** After a lost reply, the same secret may finish the activation while the device is pending. */
+/** A retry with the same `activationSecret` resumes the activation while the device is pending. */
 async function findResumableDevice(
   transaction: Transaction,
   { deviceId }: ActivationCode,

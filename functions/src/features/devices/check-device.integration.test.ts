@@ -1,7 +1,7 @@
 import { DocumentReference, Query } from 'firebase-admin/firestore';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { buildDeviceCheck } from '../../../../test/support/builders';
 import {
-  buildDeviceCheck,
   callDeviceCheck,
   getCallOutcome,
   signInWithToken,

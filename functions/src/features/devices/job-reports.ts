@@ -2,7 +2,7 @@ import type { DeviceCheckRequest } from '@glazeday/domain/api/device';
 import { siteRecordSchema } from '@glazeday/domain/feedback';
 import { jobSchema, type Job } from '@glazeday/domain/job';
 import { FieldValue } from 'firebase-admin/firestore';
-import { getCollection } from '../../core/documents';
+import { getCollection, parseDocuments } from '../../core/documents';
 import { retryOnConflict } from '../../core/retry-on-conflict';
 
 /** An upload marks its visit as unexported, but an export can run before the record follows. */
@@ -13,7 +13,7 @@ async function findVisitsWithLateEvidence({ id, exportedAt }: Job): Promise<numb
     getCollection('signatures').where('jobId', '==', id).get(),
   ]);
   return snapshots
-    .flatMap((snapshot) => snapshot.docs.map((document) => siteRecordSchema.parse(document.data())))
+    .flatMap((snapshot) => parseDocuments(siteRecordSchema, snapshot))
     .filter((record) => record.receivedAt !== null && record.receivedAt > exportedAt)
     .map((record) => record.visit);
 }

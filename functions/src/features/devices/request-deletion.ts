@@ -10,7 +10,8 @@ export function requestDeletion(credentials: DeviceCredentials): Promise<Deletio
   return getFirestore().runTransaction(async (transaction) => {
     const snapshot = await transaction.get(getCollection('devices').doc(credentials.deviceId));
     const { state, installerId } = authenticateDevice(snapshot, credentials.deviceToken);
-    if (state !== 'active') throw createRefusal('device_not_active', `The device is ${state}`);
+    if (state !== 'active')
+      throw createRefusal('device_not_active', `Device state is ${state}, not active`);
 
     const reference = getCollection('deletionRequests').doc(installerId);
     const requestSnapshot = await transaction.get(reference);

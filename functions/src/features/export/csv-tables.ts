@@ -38,12 +38,12 @@ export function buildVisitTable({ job, visits }: JobReport, locale: DocumentLoca
   const { t } = locale;
   const toTimeCell = (instant?: string | null) =>
     instant ? locale.formatCsvDateTime(instant) : '';
-  const fromLastSignature =
+  const mapLastSignature =
     (getCell: (signature: ReportSignature) => string) => (visit: ReportVisit) => {
       const signature = visit.signatures.at(-1);
       return signature ? getCell(signature) : '';
     };
-  const fromAllSignatures =
+  const mapAllSignatures =
     (getText: (signature: ReportSignature) => string) => (visit: ReportVisit) =>
       toMultilineCell([...new Set(visit.signatures.map(getText))]);
 
@@ -61,7 +61,7 @@ export function buildVisitTable({ job, visits }: JobReport, locale: DocumentLoca
     // One cell, because a spreadsheet drops the leading zero of a postcode that stands alone.
     [t('field.city'), () => toTextCell(`${job.postcode} ${job.city}`)],
     [t('field.workDescription'), () => toTextCell(job.workDescription)],
-    [t('field.extraWork'), fromAllSignatures(({ summary }) => summary.extraWork)],
+    [t('field.extraWork'), mapAllSignatures(({ summary }) => summary.extraWork)],
     [t('field.arrival'), (visit) => toTimeCell(findArrivalTime(visit))],
     [t('field.departure'), (visit) => toTimeCell(findDepartureTime(visit))],
     [t('field.minutesOnSite'), (visit) => String(visit.minutesOnSite ?? '')],
@@ -70,11 +70,11 @@ export function buildVisitTable({ job, visits }: JobReport, locale: DocumentLoca
       t('section.panes'),
       ({ steps }) => toMultilineCell(steps.flatMap(({ panes }) => panes.map(formatPane))),
     ],
-    [t('section.acceptance'), fromLastSignature(({ acceptance }) => t(`acceptance.${acceptance}`))],
-    [t('field.reservations'), fromAllSignatures(({ reservations }) => reservations)],
-    [t('field.signerName'), fromLastSignature(({ signerName }) => toTextCell(signerName))],
-    [t('field.signerRole'), fromLastSignature(({ signerRole }) => t(`signerRole.${signerRole}`))],
-    [t('field.signedAt'), fromLastSignature(({ signedAt }) => toTimeCell(signedAt))],
+    [t('section.acceptance'), mapLastSignature(({ acceptance }) => t(`acceptance.${acceptance}`))],
+    [t('field.reservations'), mapAllSignatures(({ reservations }) => reservations)],
+    [t('field.signerName'), mapLastSignature(({ signerName }) => toTextCell(signerName))],
+    [t('field.signerRole'), mapLastSignature(({ signerRole }) => t(`signerRole.${signerRole}`))],
+    [t('field.signedAt'), mapLastSignature(({ signedAt }) => toTimeCell(signedAt))],
     [t('section.photos'), (visit) => String(visit.photos.length)],
     [t('field.exportedAt'), (visit) => toTimeCell(visit.exportedAt)],
   ];

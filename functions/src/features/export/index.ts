@@ -11,7 +11,7 @@ export const exportHandlers: CommandHandlers<ExportCommands> = { markExported };
 
 export function createExportFunctions({ mediaStore }: Integrations) {
   return {
-    // One request for each instance, so that a report has the whole memory limit to itself.
+    // Concurrency is 1, so that the whole memory limit is available to one report.
     exportJob: onCall(
       { memory: '512MiB', cpu: 1, concurrency: 1, timeoutSeconds: 120 },
       async (request) => {

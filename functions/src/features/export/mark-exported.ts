@@ -33,7 +33,7 @@ async function findVisitsAwaitingRecords(
   return visits;
 }
 
-/** Leaves `updatedAt` and `version` alone: an export concerns no phone and no open edit form. */
+/** Omits `updatedAt` and `version`, so that an export causes no pull and no edit conflict. */
 function buildExportUpdate(job: Job, exportedVisits: number[]) {
   const exportedAt = new Date();
   const unexportedVisits = job.unexportedVisits.filter((visit) => !exportedVisits.includes(visit));

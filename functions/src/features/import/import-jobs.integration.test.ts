@@ -1,8 +1,8 @@
 import { MAX_IMPORT_ROWS } from '@glazeday/domain/commands/import';
 import { expect } from 'vitest';
+import { buildJobFields } from '../../../../test/support/builders';
 import { readCollection } from '../../../../test/support/emulators';
 import {
-  buildJobFields,
   buildRefusal,
   readAuditEntries,
   readPushedTokens,

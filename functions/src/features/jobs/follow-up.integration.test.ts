@@ -1,11 +1,7 @@
 import { describe, expect } from 'vitest';
+import { buildJobFields } from '../../../../test/support/builders';
 import { readDocument } from '../../../../test/support/emulators';
-import {
-  buildJobFields,
-  buildRefusal,
-  readPushedTokens,
-  test,
-} from '../../../../test/support/office-commands';
+import { buildRefusal, readPushedTokens, test } from '../../../../test/support/office-commands';
 import { seedDevice, seedFeedback, seedJob } from '../../../../test/support/seed';
 
 const jobId = crypto.randomUUID();

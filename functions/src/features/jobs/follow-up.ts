@@ -4,7 +4,6 @@ import { FOLLOW_UP_STATUSES } from '@glazeday/domain/statuses';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { requireActiveInstaller } from '../../core/active-installer';
 import { writeAuditEntry } from '../../core/audit';
-import { getCollection } from '../../core/documents';
 import { createRefusal, parseInput } from '../../core/errors';
 import { buildJobDocument } from '../../core/new-job';
 import type { CommandContext } from '../../core/office-command';

@@ -1,8 +1,8 @@
 import { jobSchema } from '@glazeday/domain/job';
 import { describe, expect } from 'vitest';
+import { buildJobFields } from '../../../../test/support/builders';
 import { readCollection, readDocument } from '../../../../test/support/emulators';
 import {
-  buildJobFields,
   buildRefusal,
   readAuditEntries,
   readPushedTokens,

@@ -49,7 +49,7 @@ export function updateJob(input: unknown, context: CommandContext) {
   );
 }
 
-/** After a lost reply the dispatcher may correct the form, so a repeat counts as the first edit. */
+/** A retry after a lost response may carry corrected `fields`, so it counts as the first edit. */
 export function applyRepeatedSubmit(
   transaction: Transaction,
   context: CommandContext,

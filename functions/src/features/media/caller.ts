@@ -29,5 +29,8 @@ export async function authenticateCaller(authorization = ''): Promise<Caller> {
   const device = await findActiveDevice(token);
   if (device) return { role: 'installer', device };
   if (await findOfficeMember(token)) return { role: 'office' };
-  throw new MediaRefusalError('forbidden', 'The caller is no active device or office member');
+  throw new MediaRefusalError(
+    'forbidden',
+    'The caller is neither an active device nor an office member',
+  );
 }

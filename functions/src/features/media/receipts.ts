@@ -6,7 +6,7 @@ import {
   type PhotoCategory,
 } from '@glazeday/domain/photo';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
-import { getCollection } from '../../core/documents';
+import { getCollection, parseDocuments } from '../../core/documents';
 import { retryOnConflict } from '../../core/retry-on-conflict';
 
 export type Receipt = Omit<UploadReceipt, 'createdAt'>;
@@ -26,7 +26,7 @@ async function findFreeSlotIndex(jobId: string, category: PhotoCategory): Promis
     .limit(MAX_PHOTOS_PER_JOB)
     .select('category')
     .get();
-  const photos = snapshot.docs.map((document) => photoReceiptSchema.parse(document.data()));
+  const photos = parseDocuments(photoReceiptSchema, snapshot);
   return countFreePhotoSlots(photos, category) > 0 ? photos.length : null;
 }
 

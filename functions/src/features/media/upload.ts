@@ -46,7 +46,7 @@ async function storeUpload(mediaStore: MediaStore, upload: Upload, bytes: Uint8A
   const file: MediaFile = { bytes, contentType: CONTENT_TYPES[upload.kind] };
   await validateImage(file);
 
-  // Each request stores its own object, so the loser of a race cannot touch the winner's.
+  // Each request gets its own key, so concurrent uploads of one id never overwrite each other.
   const objectKey = await mediaStore.put(`${upload.id}_${randomUUID()}`, file);
   // If this throws, the receipt may still have been written, so the object must stay.
   const receipt = await storeReceipt({ ...upload, objectKey });

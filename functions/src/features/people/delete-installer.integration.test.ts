@@ -1,12 +1,7 @@
 import { expect } from 'vitest';
-import { buildFeedback } from '../../../../test/support/builders';
+import { buildJobFields, buildFeedback } from '../../../../test/support/builders';
 import { auth, firestore, readCollection, readDocument } from '../../../../test/support/emulators';
-import {
-  buildJobFields,
-  buildRefusal,
-  readPushedTokens,
-  test,
-} from '../../../../test/support/office-commands';
+import { buildRefusal, readPushedTokens, test } from '../../../../test/support/office-commands';
 import {
   seedDevice,
   seedDocument,

@@ -1,9 +1,4 @@
-import { randomInt } from 'node:crypto';
-import {
-  ACTIVATION_CODE_ALPHABET,
-  ACTIVATION_CODE_LENGTH,
-  ACTIVATION_CODE_LIFETIME_MS,
-} from '@glazeday/domain/activation-code';
+import { ACTIVATION_CODE_LIFETIME_MS } from '@glazeday/domain/activation-code';
 import { installerReferenceSchema, type IssuedCode } from '@glazeday/domain/commands/people';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { requireActiveInstaller } from '../../core/active-installer';
@@ -13,6 +8,7 @@ import { parseInput } from '../../core/errors';
 import type { CommandContext } from '../../core/office-command';
 import { ensureInstallerAccount } from './auth-accounts';
 import { sendCodeMessage } from './code-message';
+import { generateActivationCode } from './generate-code';
 
 export async function issueActivationCode(
   input: unknown,
@@ -48,9 +44,7 @@ export async function issueActivationCode(
 }
 
 async function generateUniqueCode(transaction: Transaction): Promise<string> {
-  const code = Array.from({ length: ACTIVATION_CODE_LENGTH }, () =>
-    ACTIVATION_CODE_ALPHABET.charAt(randomInt(ACTIVATION_CODE_ALPHABET.length)),
-  ).join('');
+  const code = generateActivationCode();
   const snapshot = await transaction.get(getCollection('activationCodes').doc(code));
   return snapshot.exists ? generateUniqueCode(transaction) : code;
 }

@@ -50,7 +50,7 @@ async function rewriteCollection<Schema extends z.ZodObject>(
   const query = getCollection(name).select(...Object.keys(schema.shape));
   const pullTrigger = name === 'jobs' && { updatedAt: FieldValue.serverTimestamp() };
 
-  for await (const documents of readPages(query)) {
+  for await (const documents of readQueryPages(query)) {
     const batch = getFirestore().batch();
     for (const document of documents) {
       const fields = schema.parse(document.data());
@@ -64,7 +64,7 @@ async function rewriteCollection<Schema extends z.ZodObject>(
   }
 }
 
-async function* readPages(query: Query) {
+async function* readQueryPages(query: Query) {
   const pageQuery = query.orderBy(FieldPath.documentId()).limit(PAGE_SIZE);
   let page = await pageQuery.get();
   while (!page.empty) {

@@ -27,7 +27,7 @@ function StepDetails({ feedback }: { feedback: Feedback }) {
 
 function LastStepDetails({ job, feedbackId }: { job: Job; feedbackId: string }) {
   const feedback = useFeedback(feedbackId).data;
-  // If the office set the status, the last step is about something else.
+  // If the office set the status, the last step is unrelated to it.
   const isCauseOfStatus = feedback?.toStatus === job.status && feedback.visit === job.visit;
   return isCauseOfStatus && <StepDetails feedback={feedback} />;
 }

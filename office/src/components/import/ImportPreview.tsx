@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/use-formatters';
 import type { JobImport, JobImportPreview } from '../../hooks/use-job-import';
-import { describeError } from '../../services/errors';
+import { translateError } from '../../services/errors';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ImportQuestions } from './ImportQuestions';
@@ -60,7 +60,7 @@ export function ImportPreview({ jobImport, preview }: ImportPreviewProps) {
       <ImportQuestions jobImport={jobImport} preview={preview} />
       {duplicateCheck.error && (
         <Notice tone="danger" title={t('jobImport.checkFailed')} action={retryButton}>
-          {describeError(duplicateCheck.error)}
+          {translateError(duplicateCheck.error)}
         </Notice>
       )}
       {duplicateCheck.isSuccess && jobImport.newJobCount < rows.length && (

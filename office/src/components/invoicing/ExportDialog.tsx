@@ -3,7 +3,7 @@ import { FileArchive } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useBeforeUnload } from 'react-router';
 import type { ExportController } from '../../hooks/use-export';
-import { describeError } from '../../services/errors';
+import { translateError } from '../../services/errors';
 import type { ExportProgress } from '../../services/export/run-export';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -63,7 +63,7 @@ export function ExportDialog({ controller }: { controller: ExportController }) {
           title={
             error instanceof DOMException
               ? t('invoicing.dialog.storageFailed')
-              : describeError(error)
+              : translateError(error)
           }
         >
           {t('invoicing.dialog.failedHint')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/use-formatters';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pills';
-import { DetailRow } from './DetailRow';
+import { DescriptionItem } from './DescriptionItem';
 import { MediaImage } from './MediaImage';
 
 /** Reads only the summary that was stored with the signature, never the job's present fields. */
@@ -32,15 +32,21 @@ function SignedSummary({
           {isEarlierVisit && <Pill>{t('review.acceptance.earlierVisit')}</Pill>}
         </div>
         <dl className="space-y-3">
-          <DetailRow label={t('review.acceptance.reservations')}>
+          <DescriptionItem label={t('review.acceptance.reservations')}>
             {signature.reservations}
-          </DetailRow>
-          <DetailRow
+          </DescriptionItem>
+          <DescriptionItem
             label={t('review.acceptance.order')}
-          >{`${orderLine}\n${summary.address}`}</DetailRow>
-          <DetailRow label={t('review.acceptance.work')}>{summary.workDescription}</DetailRow>
-          <DetailRow label={t('review.acceptance.extraWork')}>{summary.extraWork}</DetailRow>
-          <DetailRow label={t('review.acceptance.statement')}>{summary.statement}</DetailRow>
+          >{`${orderLine}\n${summary.address}`}</DescriptionItem>
+          <DescriptionItem label={t('review.acceptance.work')}>
+            {summary.workDescription}
+          </DescriptionItem>
+          <DescriptionItem label={t('review.acceptance.extraWork')}>
+            {summary.extraWork}
+          </DescriptionItem>
+          <DescriptionItem label={t('review.acceptance.statement')}>
+            {summary.statement}
+          </DescriptionItem>
         </dl>
       </div>
       <figure className="min-w-0 flex-2 basis-56">

@@ -8,7 +8,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { InstallerPhoneLink } from '../attention/InstallerPhoneLink';
 import { Card } from '../ui/Card';
 import { PhoneLink } from '../ui/PhoneLink';
-import { DetailRow } from './DetailRow';
+import { DescriptionItem } from './DescriptionItem';
 
 export function JobDetailsCard({ job }: { job: Job }) {
   const { t } = useTranslation();
@@ -22,13 +22,13 @@ export function JobDetailsCard({ job }: { job: Job }) {
   return (
     <Card title={t('review.details.title')}>
       <dl className="grid gap-4 sm:max-xl:grid-cols-2">
-        <DetailRow label={t('review.details.slot')}>
+        <DescriptionItem label={t('review.details.slot')}>
           <Link to={`/?date=${job.date}`} className="text-link">
             {formatLongDate(job.date)}
           </Link>
           <p className="tabular-nums">{formatSlot(job)}</p>
-        </DetailRow>
-        <DetailRow label={t('jobForm.fields.installerId')}>
+        </DescriptionItem>
+        <DescriptionItem label={t('jobForm.fields.installerId')}>
           <p>{getInstallerName(job.installerId)}</p>
           <InstallerPhoneLink installerId={job.installerId} />
           {job.deliveredAt && (
@@ -36,17 +36,21 @@ export function JobDetailsCard({ job }: { job: Job }) {
               {t('review.details.delivered', { time: formatDateTime(job.deliveredAt) })}
             </p>
           )}
-        </DetailRow>
-        <DetailRow
+        </DescriptionItem>
+        <DescriptionItem
           label={t('review.details.site')}
-        >{`${job.street}\n${job.postcode} ${job.city}`}</DetailRow>
-        <DetailRow label={t('review.details.contact')}>
+        >{`${job.street}\n${job.postcode} ${job.city}`}</DescriptionItem>
+        <DescriptionItem label={t('review.details.contact')}>
           <p>{job.contactName}</p>
           {job.contactPhone && <PhoneLink phoneNumber={job.contactPhone} />}
-        </DetailRow>
-        <DetailRow label={t('jobForm.fields.workDescription')}>{job.workDescription}</DetailRow>
-        <DetailRow label={t('jobForm.fields.notes')}>{job.notes}</DetailRow>
-        <DetailRow label={t('review.details.invoicing')}>{invoicingLines.join('\n')}</DetailRow>
+        </DescriptionItem>
+        <DescriptionItem label={t('jobForm.fields.workDescription')}>
+          {job.workDescription}
+        </DescriptionItem>
+        <DescriptionItem label={t('jobForm.fields.notes')}>{job.notes}</DescriptionItem>
+        <DescriptionItem label={t('review.details.invoicing')}>
+          {invoicingLines.join('\n')}
+        </DescriptionItem>
       </dl>
     </Card>
   );

@@ -1,7 +1,7 @@
 import { addDays } from '@glazeday/domain/calendar';
 import { dateSchema } from '@glazeday/domain/fields';
 
-const MAX_RANGE_DAYS = 366;
+const MAX_EXPORT_DAY_COUNT = 366;
 
 /** Both dates are inclusive. */
 export type DateRange = { from: string; to: string };
@@ -9,7 +9,7 @@ export type DateRange = { from: string; to: string };
 export function getDateRangeProblem({ from, to }: DateRange) {
   if (![from, to].every((date) => dateSchema.safeParse(date).success)) return 'incomplete';
   if (to < from) return 'reversed';
-  return to >= addDays(from, MAX_RANGE_DAYS) ? 'too_long' : null;
+  return to >= addDays(from, MAX_EXPORT_DAY_COUNT) ? 'too_long' : null;
 }
 
 export function getMonthRange(date: string): DateRange {

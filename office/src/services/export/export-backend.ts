@@ -5,7 +5,7 @@ import { fetchFunction, HttpError } from '../backend';
 import { callFunction, runOfficeCommand } from '../office-commands';
 import type { ExportBackend } from './job-bundle';
 
-/** A month takes thousands of requests, so a single failure must not end the export. */
+/** A large export makes thousands of requests, so one transient failure must not abort it. */
 const RETRY_COUNT = 2;
 
 async function fetchOriginal(recordId: string, signal?: AbortSignal): Promise<ArrayBuffer | null> {
@@ -19,12 +19,14 @@ async function fetchOriginal(recordId: string, signal?: AbortSignal): Promise<Ar
 }
 
 export function createExportBackend(signal?: AbortSignal): ExportBackend {
-  const retry = <Result>(request: () => Promise<Result>) =>
+  const retryRequest = <Result>(request: () => Promise<Result>) =>
     pRetry(request, { retries: RETRY_COUNT, signal, shouldRetry: (error) => !parseRefusal(error) });
   return {
     exportJob: (jobId) =>
-      retry(() => callFunction<JobExport>('exportJob', { jobId } satisfies ExportJobRequest)),
-    fetchOriginal: (recordId) => retry(() => fetchOriginal(recordId, signal)),
+      retryRequest(() =>
+        callFunction<JobExport>('exportJob', { jobId } satisfies ExportJobRequest),
+      ),
+    fetchOriginal: (recordId) => retryRequest(() => fetchOriginal(recordId, signal)),
     markExported: (jobs) => runOfficeCommand('markExported', { jobs }),
   };
 }

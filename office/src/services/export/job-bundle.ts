@@ -1,4 +1,5 @@
 import type { JobExport, JobSnapshot, OriginalFile } from '@glazeday/domain/commands/export';
+import { strToU8 } from 'fflate';
 import pMap from 'p-map';
 import type { JobPaths } from './archive-paths';
 
@@ -13,7 +14,7 @@ export interface ExportBackend {
 
 export interface ArchiveEntry {
   name: string;
-  /** Not a Blob: the garbage collector ignores a Blob's size, so a month of them would pile up. */
+  /** Not a Blob: the garbage collector ignores a Blob's size, so unreferenced Blobs accumulate. */
   input: ArrayBuffer;
   sha256: string;
 }
@@ -32,8 +33,8 @@ export async function createArchiveEntry(name: string, input: ArrayBuffer): Prom
 }
 
 function decodeBase64(text: string): ArrayBuffer {
-  const binaryText = atob(text);
-  return new Uint8Array(binaryText.length).map((_, index) => binaryText.charCodeAt(index)).buffer;
+  const isLatin1 = true;
+  return strToU8(atob(text), isLatin1).buffer;
 }
 
 /** Returns null if the file is missing or differs from what the phone uploaded. */

@@ -12,7 +12,7 @@ import { Button } from '../ui/Button';
 
 type DialogName = 'edit' | 'correct' | 'cancel' | 'followUp';
 
-export function JobActions({ job }: { job: Job }) {
+export function ReviewToolbar({ job }: { job: Job }) {
   const { t } = useTranslation();
   const [openDialog, setOpenDialog] = useState<DialogName | null>(null);
   const closeDialog = () => setOpenDialog(null);

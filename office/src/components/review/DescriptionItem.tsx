@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 /** One entry of a `dl`. Renders nothing without a value. */
-export function DetailRow({ label, children }: { label: string; children: ReactNode }) {
+export function DescriptionItem({ label, children }: { label: string; children: ReactNode }) {
   if (!children) return null;
   return (
     <div className="min-w-0">
