@@ -22,6 +22,7 @@ function rebuildFunctionsOnChange() {
 
 await runServices(async (services, signal) => {
   await requireFreePorts(Object.values(ports));
+  console.log('Starting Glazeday. The first start builds the phone app and takes a minute or two.');
   const dataDirectory = getRuntimePath(ports, 'emulator-data');
   services.push(await startEmulators(ports, { dataDirectory, signal }));
   services.push(await startPhoneDevServer(ports, signal));
