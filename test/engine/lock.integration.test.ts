@@ -70,6 +70,28 @@ test('an interrupted wipe finishes at the next start, without a network', async 
   await expectLockedAndWiped(phone);
 });
 
+test('a locked phone stays locked after a restart', async () => {
+  const { phone } = await setUpDay();
+  await lockDevice();
+  await phone.engine.syncNow();
+
+  await phone.restart();
+
+  await expectLockedAndWiped(phone);
+});
+
+test('a reinstall that keeps the keychain of a locked phone leads to activation', async () => {
+  const { phone } = await setUpDay();
+  await lockDevice();
+  await phone.engine.syncNow();
+  await expectLockedAndWiped(phone);
+
+  await phone.ports.fileStore.removeAll();
+  await phone.restart();
+
+  expect(phone.getState().phase).toBe('not_activated');
+});
+
 test('a pull that is in flight during the wipe writes nothing back', async () => {
   const { phone, job } = await setUpDay();
   await updateJob(job.id, { notes: 'Use the back door' });

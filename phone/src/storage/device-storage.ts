@@ -17,6 +17,8 @@ export const SECRET_KEYS = {
   lockMarker: 'glazeday.locked',
 } as const;
 
+const LOCK_MARKER_FILE_NAME = SECRET_KEYS.lockMarker;
+
 export interface Activation {
   credentials: DeviceCredentials;
   store: LocalStore;
@@ -50,8 +52,15 @@ export function createDeviceStorage({
     if (failure) throw new Error('The wipe is incomplete', { cause: failure.reason });
   }
 
-  async function wipeLockedDevice(): Promise<void> {
+  /** Moves the lock marker to a file after the wipe, because the iOS keychain outlives an uninstall. */
+  async function finishLock(): Promise<void> {
     await wipeData();
+    await fileStore.writeBytes(LOCK_MARKER_FILE_NAME, Uint8Array.of(1));
+    await secretStore.remove(SECRET_KEYS.lockMarker);
+  }
+
+  async function wipeLockedDevice(): Promise<void> {
+    await finishLock();
     await secretStore.remove(SECRET_KEYS.activationSecret);
   }
 
@@ -73,11 +82,9 @@ export function createDeviceStorage({
   return {
     /** Rejects, and deletes nothing, if the keystore or the database cannot be read. */
     async restoreActivation(): Promise<Activation | 'locked' | 'not_activated'> {
-      if (await secretStore.get(SECRET_KEYS.lockMarker)) {
-        // Keeps the secret of a new activation whose response was lost.
-        await wipeData();
-        return 'locked';
-      }
+      // Keeps the secret of a new activation whose response was lost.
+      if (await secretStore.get(SECRET_KEYS.lockMarker)) await finishLock();
+      if (await fileStore.readBytes(LOCK_MARKER_FILE_NAME)) return 'locked';
       const activation = await openActivation();
       if (activation) return activation;
       await wipeData();
@@ -110,7 +117,7 @@ export function createDeviceStorage({
       }
     },
 
-    /** The marker makes the next start finish an interrupted wipe and show the lock again. */
+    /** The marker makes the next start finish an interrupted wipe. */
     storeLockMarker: () => secretStore.set(SECRET_KEYS.lockMarker, 'true'),
     wipeLockedDevice,
   };
