@@ -11,7 +11,7 @@ function createUniqueFile(image: Buffer) {
   return Buffer.concat([image, Buffer.from(crypto.randomUUID())]);
 }
 
-/** Runs `submit`, and adds the item to the ledger unless the engine declined it. */
+/** Runs `submit`, and adds the item to the action log unless the engine declined it. */
 async function enterItem(day: Day, phone: SoakPhone, { fingerprint, expected, submit }) {
   const deviceId = phone.getDeviceId();
   const enteredAt = Date.now();
@@ -19,7 +19,12 @@ async function enterItem(day: Day, phone: SoakPhone, { fingerprint, expected, su
   if (outcome !== 'queued' && outcome !== 'killed') return;
 
   const isAcknowledged = outcome === 'queued';
-  day.ledger.push({ fingerprint, expected: { ...expected, deviceId }, enteredAt, isAcknowledged });
+  day.actionLog.push({
+    fingerprint,
+    expected: { ...expected, deviceId },
+    enteredAt,
+    isAcknowledged,
+  });
 }
 
 function takePhoto(day: Day, phone: SoakPhone, job, category) {
@@ -81,9 +86,9 @@ export async function workOnJob(day: Day, phone: SoakPhone) {
 }
 
 /** Sends an acknowledged watch step again, as a watch does that has missed the answer. */
-export async function repeatWatchStep({ ledger, random, countFault }: Day, phone: SoakPhone) {
+export async function repeatWatchStep({ actionLog, random, countFault }: Day, phone: SoakPhone) {
   const deviceId = phone.getDeviceId();
-  const watchEntries = ledger.filter(
+  const watchEntries = actionLog.filter(
     ({ expected, isAcknowledged }) =>
       isAcknowledged && expected.source === 'watch' && expected.deviceId === deviceId,
   );

@@ -26,7 +26,7 @@ function buildOfficeChange(committedAt, field, to) {
 /** By default, the installer entered exactly `records`, in that order. */
 function listViolationTypes(records, { officeChanges = [], ...overrides } = {}) {
   const violations = judgeDay({
-    ledger: records.map(buildEntry),
+    actionLog: records.map(buildEntry),
     server: { jobs: [], records, officeChanges },
     ruleVersions: [{ rules: STARTER_RULES, validFrom: 0, validUntil: Infinity }],
     lockedDeviceIds: [],
@@ -37,39 +37,41 @@ function listViolationTypes(records, { officeChanges = [], ...overrides } = {}) 
 }
 
 const photo = buildItem('photo', 20, { category: 'installation' });
-const ledger = [buildEntry(photo)];
+const actionLog = [buildEntry(photo)];
 
 test('items that are stored once and in order pass', () => {
   expect(listViolationTypes([buildArrival(10), photo])).toEqual([]);
 });
 
 test('a missing item is lost', () => {
-  expect(listViolationTypes([], { ledger })).toEqual(['lost']);
+  expect(listViolationTypes([], { actionLog })).toEqual(['lost']);
 });
 
 test('an item with an altered field is lost', () => {
-  expect(listViolationTypes([buildItem('photo', 20, { visit: 2 })], { ledger })).toEqual(['lost']);
+  expect(listViolationTypes([buildItem('photo', 20, { visit: 2 })], { actionLog })).toEqual([
+    'lost',
+  ]);
 });
 
 test('an item with other bytes is lost', () => {
-  expect(listViolationTypes([{ ...photo, fingerprint: 'other' }], { ledger })).toContain('lost');
+  expect(listViolationTypes([{ ...photo, fingerprint: 'other' }], { actionLog })).toContain('lost');
 });
 
 test('a missing item of a locked device is not lost', () => {
-  expect(listViolationTypes([], { ledger, lockedDeviceIds: [ORIGIN.deviceId] })).toEqual([]);
+  expect(listViolationTypes([], { actionLog, lockedDeviceIds: [ORIGIN.deviceId] })).toEqual([]);
 });
 
 test('a missing item that the app never acknowledged is not lost', () => {
   const entry = { ...buildEntry(photo), isAcknowledged: false };
-  expect(listViolationTypes([], { ledger: [entry] })).toEqual([]);
+  expect(listViolationTypes([], { actionLog: [entry] })).toEqual([]);
 });
 
 test('an item that is stored twice is duplicated', () => {
-  expect(listViolationTypes([photo, photo], { ledger })).toEqual(['duplicated']);
+  expect(listViolationTypes([photo, photo], { actionLog })).toEqual(['duplicated']);
 });
 
 test('a record that the installer never entered is duplicated', () => {
-  expect(listViolationTypes([photo], { ledger: [] })).toEqual(['duplicated']);
+  expect(listViolationTypes([photo], { actionLog: [] })).toEqual(['duplicated']);
 });
 
 test('an item that overtakes an earlier one is misordered', () => {

@@ -1,30 +1,30 @@
 import { isDeepStrictEqual } from 'node:util';
 import { hasRealConflict, matchesJobThroughout } from './conflicts';
-import type { DayOutcome, LedgerEntry, ServerRecord, Violation } from './types';
+import type { DayOutcome, ActionLogEntry, ServerRecord, Violation } from './types';
 
 function createViolation(type: Violation['type'], problem: string, subject: object): Violation {
   return { type, message: `${problem}: ${JSON.stringify(subject)}` };
 }
 
-function findCopies({ server }: DayOutcome, entry: LedgerEntry) {
+function findCopies({ server }: DayOutcome, entry: ActionLogEntry) {
   return server.records.filter((item) => item.fingerprint === entry.fingerprint);
 }
 
-function hasExpectedFields({ record }: ServerRecord, { expected }: LedgerEntry) {
+function hasExpectedFields({ record }: ServerRecord, { expected }: ActionLogEntry) {
   return Object.entries(expected).every(([field, value]) =>
     isDeepStrictEqual(record[field], value),
   );
 }
 
 /** The entries that the same device made earlier for the same job. */
-function listPredecessors({ ledger }: DayOutcome, entry: LedgerEntry) {
+function listPredecessors({ actionLog }: DayOutcome, entry: ActionLogEntry) {
   const { jobId, deviceId } = entry.expected;
-  return ledger
-    .slice(0, ledger.indexOf(entry))
+  return actionLog
+    .slice(0, actionLog.indexOf(entry))
     .filter(({ expected }) => expected.jobId === jobId && expected.deviceId === deviceId);
 }
 
-function judgeEntry(outcome: DayOutcome, entry: LedgerEntry): Violation | null {
+function judgeEntry(outcome: DayOutcome, entry: ActionLogEntry): Violation | null {
   const [item, ...extraCopies] = findCopies(outcome, entry);
   if (!item) {
     const isLocked = outcome.lockedDeviceIds.includes(entry.expected.deviceId);
@@ -48,8 +48,8 @@ function judgeEntry(outcome: DayOutcome, entry: LedgerEntry): Violation | null {
   return null;
 }
 
-function judgeRecord({ ledger, server }: DayOutcome, item: ServerRecord): Violation | null {
-  if (!ledger.some((entry) => entry.fingerprint === item.fingerprint)) {
+function judgeRecord({ actionLog, server }: DayOutcome, item: ServerRecord): Violation | null {
+  if (!actionLog.some((entry) => entry.fingerprint === item.fingerprint)) {
     return createViolation('duplicated', 'Matches nothing that the installer did', item);
   }
   const isAppliedStep = item.kind === 'feedback' && item.record.syncState === 'sent';
@@ -62,7 +62,7 @@ function judgeRecord({ ledger, server }: DayOutcome, item: ServerRecord): Violat
 
 export function judgeDay(outcome: DayOutcome): Violation[] {
   return [
-    ...outcome.ledger.flatMap((entry) => judgeEntry(outcome, entry) ?? []),
+    ...outcome.actionLog.flatMap((entry) => judgeEntry(outcome, entry) ?? []),
     ...outcome.server.records.flatMap((item) => judgeRecord(outcome, item) ?? []),
     ...outcome.disagreements.map((message): Violation => ({ type: 'stuck', message })),
   ];

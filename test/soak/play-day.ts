@@ -8,7 +8,7 @@ import * as officeActions from './office-actions';
 import type { Random } from './random';
 import { advanceClockUntil, settleDay } from './settle';
 import { createSoakPhone, type SoakPhone } from './soak-phone';
-import type { CountFault, DayOutcome, LedgerEntry } from './types';
+import type { CountFault, DayOutcome, ActionLogEntry } from './types';
 
 const ACTIONS_PER_DAY = 24;
 const HOUR_MS = 3_600_000;
@@ -27,7 +27,7 @@ export interface Day extends DayOptions {
   installerIds: string[];
   jobIds: string[];
   phones: SoakPhone[];
-  ledger: LedgerEntry[];
+  actionLog: ActionLogEntry[];
   lockedDeviceIds: string[];
 }
 
@@ -104,7 +104,7 @@ export async function playDay(options: DayOptions): Promise<DayOutcome> {
     installerIds: installers.map((installer) => installer.id),
     jobIds: [],
     phones: [],
-    ledger: [],
+    actionLog: [],
     lockedDeviceIds: [],
   };
 
@@ -115,7 +115,7 @@ export async function playDay(options: DayOptions): Promise<DayOutcome> {
     }
     return {
       ...(await settleDay(day)),
-      ledger: day.ledger,
+      actionLog: day.actionLog,
       lockedDeviceIds: day.lockedDeviceIds,
       ruleVersions: day.office.ruleVersions.filter((version) => version.validUntil >= startedAt),
       engineErrors: day.phones.flatMap((phone) => phone.errors),

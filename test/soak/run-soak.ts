@@ -46,9 +46,9 @@ export async function runSoak({ seed, dayCount, preparePhone, onBatchEnd }: Soak
   async function runDay(office: Office, dayIndex: number) {
     const random = createRandom(`${seed}/day ${dayIndex}`);
     const outcome = await playDay({ office, random, countFault, preparePhone });
-    const { ledger, server, engineErrors } = outcome;
+    const { actionLog, server, engineErrors } = outcome;
     result.dayCount += 1;
-    result.itemCount += ledger.filter((entry) => entry.isAcknowledged).length;
+    result.itemCount += actionLog.filter((entry) => entry.isAcknowledged).length;
     result.rejectionCount += server.records.filter(
       ({ record }) => record.syncState === 'rejected',
     ).length;

@@ -21,7 +21,7 @@ export interface Violation {
 export type CountFault = (name: string) => void;
 
 /** One thing that the installer did, recorded outside the engine. */
-export interface LedgerEntry {
+export interface ActionLogEntry {
   /** A file's SHA-256, a watch step's id or a phone step's unique note. */
   fingerprint: string;
   /** The fields that the server's record must have. */
@@ -51,7 +51,7 @@ export interface RuleVersion {
 }
 
 export interface DayOutcome {
-  ledger: LedgerEntry[];
+  actionLog: ActionLogEntry[];
   server: ServerState;
   /** Every version that was valid during the day. */
   ruleVersions: RuleVersion[];
