@@ -55,6 +55,8 @@ export const jobSchema = z.object({
   /** Incremented when the office changes the date or installer, or resets the status to scheduled. */
   visit: z.int(),
   pastVisits: z.array(pastVisitSchema).default([]),
+  /** The latest `date` in `pastVisits`; stored because Firestore cannot filter inside a list. */
+  latestPastVisitDate: dateSchema.nullable().default(null),
   lastFeedbackId: idSchema.nullable().default(null),
   createdAt: instantSchema,
   /** Set by every change to the job or its records that a phone must pull. */

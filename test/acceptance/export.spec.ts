@@ -97,15 +97,16 @@ test('a date range lists exported visits and the past visits of rebooked jobs', 
   office,
 }) => {
   const wastedVisit = getPresentVisit(buildJob({ date: '2027-03-31', status: 'customer_absent' }));
+  const rebookedFields = {
+    status: 'scheduled',
+    visit: 2,
+    pastVisits: [wastedVisit],
+    latestPastVisitDate: wastedVisit.date,
+  };
   await Promise.all([
     seedReadyJob({ reference: 'Exported', needsExport: false, unexportedVisits: [] }),
-    seedReadyJob({
-      reference: 'Rebooked',
-      date: '2027-04-06',
-      status: 'scheduled',
-      visit: 2,
-      pastVisits: [wastedVisit],
-    }),
+    seedReadyJob({ ...rebookedFields, reference: 'Rebooked', date: '2027-04-06' }),
+    seedReadyJob({ ...rebookedFields, reference: 'Redated', date: '2027-02-26' }),
     seedReadyJob({ reference: 'Open', status: 'on_site' }),
     seedReadyJob({ reference: 'Earlier', date: '2027-02-28' }),
   ]);
@@ -115,7 +116,10 @@ test('a date range lists exported visits and the past visits of rebooked jobs', 
   await office.getByLabel('From', { exact: true }).fill('2027-03-01');
   await office.getByLabel('To', { exact: true }).fill('2027-03-31');
 
-  await expect(office.getByRole('table').getByRole('link')).toHaveText(['Exported', 'Rebooked']);
+  const links = office.getByRole('table').getByRole('link');
+  await expect
+    .poll(async () => (await links.allTextContents()).sort())
+    .toEqual(['Exported', 'Rebooked', 'Redated']);
 });
 
 test('exports one job from its review page', async ({ office }) => {

@@ -20,6 +20,7 @@ export function buildJobDocument(jobId: string, fields: JobFields): JobDocument 
     version: INITIAL_JOB_VERSION,
     visit: 1,
     pastVisits: [],
+    latestPastVisitDate: null,
     lastFeedbackId: null,
     createdAt: FieldValue.serverTimestamp(),
     updatedAt: FieldValue.serverTimestamp(),

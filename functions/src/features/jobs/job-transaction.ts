@@ -37,9 +37,11 @@ export function requireStatus(job: Job, expectedStatus: JobStatus): void {
 
 /** Returns the field updates that archive the present visit of `job` and start the next one. */
 export function buildNextVisit(job: Job) {
+  const previousLatestDate = job.latestPastVisitDate ?? job.date;
   return {
     visit: job.visit + 1,
     pastVisits: [...job.pastVisits, pastVisitSchema.parse(job)],
+    latestPastVisitDate: previousLatestDate > job.date ? previousLatestDate : job.date,
     status: 'scheduled',
     deliveredAt: null,
     isStatusHandled: false,

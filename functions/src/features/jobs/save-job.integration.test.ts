@@ -186,6 +186,7 @@ describe('updateJob', () => {
       handledAlertKeys: [],
       deliveredAt: null,
       pastVisits: [{ visit: 1, date: job.date, status: 'customer_absent' }],
+      latestPastVisitDate: job.date,
     });
   });
 

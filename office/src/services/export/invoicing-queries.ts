@@ -13,13 +13,13 @@ export function createUnexportedJobsQuery() {
   return query(getCollection('jobs'), where('needsExport', '==', true));
 }
 
-/** Also returns the rebooked jobs after the range, because a past visit may fall inside it. */
+/** Also returns rebooked jobs outside the range, because a past visit may fall inside it. */
 export async function fetchRangeJobs({ from, to }: DateRange): Promise<Job[]> {
-  const results = await Promise.all([
+  const [jobsInRange, rebookedJobs] = await Promise.all([
     fetchJobs(where('date', '>=', from), where('date', '<=', to)),
-    fetchJobs(where('date', '>', to), where('visit', '>', 1)),
+    fetchJobs(where('latestPastVisitDate', '>=', from)),
   ]);
-  return results.flat();
+  return [...jobsInRange, ...rebookedJobs.filter((job) => job.date < from || job.date > to)];
 }
 
 /** Returns `jobs`, together with the other jobs of their orders that have something to invoice. */
