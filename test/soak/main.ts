@@ -12,15 +12,18 @@ if (!Number.isInteger(dayCount) || dayCount < 1) {
   process.exit(2);
 }
 
+let printedViolationCount = 0;
+
 function printProgress(result: SoakResult) {
+  for (const { dayIndex, type, message } of result.violations.slice(printedViolationCount)) {
+    console.error(`Day ${dayIndex}, ${type}. ${message}`);
+  }
+  printedViolationCount = result.violations.length;
   console.error(`${result.dayCount} of ${dayCount} days, ${result.violations.length} violations`);
 }
 
 function reportResult(result: SoakResult) {
   for (const error of result.engineErrors) console.error('The engine reported:', error);
-  for (const { dayIndex, type, message } of result.violations) {
-    console.error(`Day ${dayIndex}, ${type}. ${message}`);
-  }
   console.log(JSON.stringify({ rejections: result.rejectionCount, faults: result.faultCounts }));
   console.log(JSON.stringify(summarizeResult(result)));
   if (result.violations.length > 0 || result.engineErrors.length > 0) process.exitCode = 1;
