@@ -16,7 +16,12 @@ import {
   readPushedTokens,
   test,
 } from '../../../../test/support/office-commands';
-import { seedActivationCode, seedDevice, seedInstaller } from '../../../../test/support/seed';
+import {
+  seedActivationCode,
+  seedDevice,
+  seedInstaller,
+  seedJob,
+} from '../../../../test/support/seed';
 
 describe('saveInstaller', () => {
   const fields = { displayName: 'Ayşe Demir', email: '', mobile: '0171 555 0123', active: true };
@@ -112,6 +117,18 @@ describe('lockDevice', () => {
     expect(await readDocument('devices', lostDevice.id)).toMatchObject({ state: 'locked' });
     expect(await readDocument('devices', otherDevice.id)).toMatchObject({ state: 'active' });
     expect(await readPushedTokens()).toEqual(['lost']);
+  });
+
+  test("makes other phones pull the device's unreported records", async ({
+    runCommand,
+    installer,
+  }) => {
+    const device = await seedDevice(installer.id);
+    const job = await seedJob({ installerId: installer.id, updatedAt: new Date(0).toISOString() });
+
+    await runCommand('lockDevice', { deviceId: device.id });
+
+    expect((await readDocument('jobs', job.id)).updatedAt.toMillis()).toBeGreaterThan(0);
   });
 
   test('revokes the refresh tokens', async ({ runCommand, installer }) => {

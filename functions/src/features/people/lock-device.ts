@@ -1,3 +1,4 @@
+import { addDays, getCompanyDate } from '@glazeday/domain/calendar';
 import { deviceReferenceSchema } from '@glazeday/domain/commands/people';
 import { deviceSchema } from '@glazeday/domain/people';
 import { getAuth } from 'firebase-admin/auth';
@@ -27,8 +28,23 @@ export async function lockDevice(input: unknown, context: CommandContext) {
 
   await Promise.all([
     pushToDevices(context.integrations, [device]),
+    markCurrentJobsChanged(device.installerId, context.settings.timeZone),
     // This also signs out the installer's other phones; their device tokens sign them in again.
     getAuth().revokeRefreshTokens(device.installerId).catch(ignoreMissingAccount),
   ]);
   return null;
+}
+
+/** A locked device can no longer report its last records, so other phones must pull them unprompted. */
+async function markCurrentJobsChanged(installerId: string, timeZone: string): Promise<void> {
+  const today = getCompanyDate(Date.now(), timeZone);
+  const jobs = await getCollection('jobs')
+    .where('installerIds', 'array-contains', installerId)
+    .where('date', '>=', addDays(today, -1))
+    .where('date', '<=', addDays(today, 1))
+    .select()
+    .get();
+  await Promise.all(
+    jobs.docs.map((job) => job.ref.update({ updatedAt: FieldValue.serverTimestamp() })),
+  );
 }
