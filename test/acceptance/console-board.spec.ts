@@ -100,6 +100,23 @@ test('a click on a free hour opens a new job for that installer and hour', async
   await expect(dialog.locator('[name=slotStart]')).toHaveValue('13:00');
 });
 
+test('dragging a job proposes another installer and slot, and Save applies them', async ({
+  office,
+}) => {
+  const otherInstaller = await seedInstaller({ displayName: 'Ayşe Yılmaz' });
+  const { row } = await openBoard(office, [{ slotStart: '08:00', slotEnd: '09:00' }]);
+  const otherRow = office.getByRole('group', { name: otherInstaller.displayName });
+  const hourBox = await office.getByText('13:00', { exact: true }).boundingBox();
+  const rowBox = await otherRow.boundingBox();
+
+  await row.getByRole('link').dragTo(otherRow, {
+    targetPosition: { x: hourBox.x + 0.75 * hourBox.width - rowBox.x, y: rowBox.height / 2 },
+  });
+  await office.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+
+  await expect(otherRow.getByRole('link')).toHaveAccessibleName(/13:00–14:00/);
+});
+
 test('Escape asks before it drops typed text, and the focus returns to the row', async ({
   office,
 }) => {

@@ -83,6 +83,35 @@ test("the job form points out an overlap with the installer's other jobs", async
   await expect(dialog).toContainText('Overlaps 22:00–23:30');
 });
 
+test('the job form offers only the installers who are free in the slot', async ({ office }) => {
+  const freeInstaller = await seedInstaller({ displayName: 'Ayşe Yılmaz' });
+  await seedJob({
+    installerId: installer.id,
+    date: '2027-03-01',
+    slotStart: '23:00',
+    slotEnd: '02:00',
+  });
+  const dialog = await openDialog(office, '/jobs', 'New job');
+  await dialog.getByLabel('Date').fill('2027-03-02');
+  await dialog.getByLabel('Start').fill('01:00');
+  await dialog.getByLabel('End').fill('03:00');
+  const freeButton = dialog.getByRole('button', { name: freeInstaller.displayName });
+
+  await expect(freeButton).toBeVisible();
+  await expect(dialog.getByRole('button', { name: installer.displayName })).toBeHidden();
+  await freeButton.press('Enter');
+  await expect(dialog.getByLabel('Installer')).toHaveValue(freeInstaller.id);
+});
+
+test('a new start time keeps the duration of the slot', async ({ office }) => {
+  const job = await seedJob({ installerId: installer.id, slotStart: '13:00', slotEnd: '15:30' });
+  const dialog = await openDialog(office, `/jobs/${job.id}`, 'Edit');
+
+  await dialog.getByLabel('Start').fill('16:00');
+
+  await expect(dialog.getByLabel('End')).toHaveValue('18:30');
+});
+
 test('the second of two dispatchers is told what changed and loses no input', async ({
   office,
 }) => {

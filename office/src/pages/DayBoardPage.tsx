@@ -8,7 +8,9 @@ import { AttentionPanel } from '../components/attention/AttentionPanel';
 import { DayBoard } from '../components/board/DayBoard';
 import { DayPicker } from '../components/board/DayPicker';
 import { SetupChecklist } from '../components/board/SetupChecklist';
+import type { JobMove } from '../components/board/use-job-drag';
 import { DeletionRequests } from '../components/installers/DeletionRequests';
+import { EditJobDialog } from '../components/jobs/EditJobDialog';
 import { NewJobDialog } from '../components/jobs/NewJobDialog';
 import { Button } from '../components/ui/Button';
 import { PageHeader } from '../components/ui/PageHeader';
@@ -21,6 +23,7 @@ export function DayBoardPage() {
   const { formatLongDate } = useFormatters();
   const { date, today, setDate } = useBoardDate();
   const [newJobDefaults, setNewJobDefaults] = useState<Partial<JobFields> | null>(null);
+  const [move, setMove] = useState<JobMove | null>(null);
 
   return (
     <>
@@ -40,11 +43,14 @@ export function DayBoardPage() {
       <DeletionRequests onReview={() => void navigate('/installers')} />
       <AttentionLink boardDate={date} />
       <div className="grid grid-cols-1 items-start gap-5 xl:grid-cols-[minmax(0,1fr)_20rem]">
-        <DayBoard date={date} onCreateJob={setNewJobDefaults} />
+        <DayBoard date={date} onCreateJob={setNewJobDefaults} onMoveJob={setMove} />
         <AttentionPanel boardDate={date} />
       </div>
       {newJobDefaults && (
         <NewJobDialog defaults={newJobDefaults} onClose={() => setNewJobDefaults(null)} />
+      )}
+      {move && (
+        <EditJobDialog job={move.job} initialChanges={move.target} onClose={() => setMove(null)} />
       )}
     </>
   );

@@ -13,12 +13,14 @@ import { BoardSkeleton } from './BoardSkeleton';
 import { DaySummary } from './DaySummary';
 import { InstallerRow } from './InstallerRow';
 import { createTimeAxis, formatHour, getDayOffset, type TimeAxis } from './time-axis';
+import { useJobDrag, type JobMove } from './use-job-drag';
 
 const DEFAULT_SLOT_HOURS = 2;
 
 interface DayBoardProps {
   date: string;
   onCreateJob: (defaults: Partial<JobFields>) => void;
+  onMoveJob: (move: JobMove) => void;
 }
 
 function getSlotDefaults(date: string, hour: number | undefined): Partial<JobFields> {
@@ -69,10 +71,11 @@ function NowLine({ axis, now }: { axis: TimeAxis; now: Clock }) {
   );
 }
 
-export function DayBoard({ date, onCreateJob }: DayBoardProps) {
+export function DayBoard({ date, onCreateJob, onMoveJob }: DayBoardProps) {
   const { t } = useTranslation();
   const now = useCompanyClock();
   const { installers, jobs, isPending, isError, retry } = useDayBoard(date);
+  const drag = useJobDrag(onMoveJob);
   const title = t('board.schedule');
 
   if (isError)
@@ -120,6 +123,7 @@ export function DayBoard({ date, onCreateJob }: DayBoardProps) {
               row={row}
               axis={axis}
               now={now}
+              drag={drag}
               isToday={date === now.date}
               onCreateJob={(hour) =>
                 onCreateJob({ installerId: row.installer.id, ...getSlotDefaults(date, hour) })

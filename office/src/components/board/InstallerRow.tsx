@@ -1,56 +1,15 @@
-import type { Clock } from '@glazeday/domain/attention';
-import type { Job } from '@glazeday/domain/job';
-import { cx } from 'class-variance-authority';
 import { Plus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useInstallerName } from '../../hooks/use-company';
 import { IconButton } from '../ui/Button';
-import type { BoardRow } from './board-rows';
 import { CarriedOverJob } from './CarriedOverJob';
-import { JobBlock } from './JobBlock';
-import { getBlockMinutes, type TimeAxis } from './time-axis';
+import { JobLanes, type JobLanesProps } from './JobLanes';
 
-interface InstallerRowProps {
-  row: BoardRow;
-  axis: TimeAxis;
-  now: Clock;
+interface InstallerRowProps extends JobLanesProps {
   isToday: boolean;
-  /** `hour` is set if the dispatcher clicked a free hour. */
-  onCreateJob: (hour?: number) => void;
 }
 
-function getBlockStyle(job: Job, laneIndex: number, axis: TimeAxis) {
-  const { start, end } = getBlockMinutes(job);
-  const startPercent = axis.getOffsetPercent(start);
-  const widthPercent = axis.getOffsetPercent(end) - startPercent;
-  return { gridRow: laneIndex + 1, marginLeft: `${startPercent}%`, width: `${widthPercent}%` };
-}
-
-/** Draws the hour grid. Its cells are a pointer shortcut for the row's New job button. */
-function HourCells({ axis, onSelect }: { axis: TimeAxis; onSelect?: (hour: number) => void }) {
-  return (
-    <div aria-hidden className="absolute inset-0 flex">
-      {axis.columns.map(({ hour, isIdle, widthPercent }) => (
-        <div
-          key={hour}
-          className={cx('border-l border-line/70', isIdle && 'bg-ground/70')}
-          style={{ width: `${widthPercent}%` }}
-        >
-          {onSelect && (
-            <div
-              className="flex h-full cursor-pointer items-center justify-center bg-action-tint/60 text-action opacity-0 hover:opacity-100"
-              onClick={() => onSelect(hour)}
-            >
-              <Plus className="size-4" />
-            </div>
-          )}
-        </div>
-      ))}
-    </div>
-  );
-}
-
-export function InstallerRow({ row, axis, now, isToday, onCreateJob }: InstallerRowProps) {
+export function InstallerRow({ row, isToday, onCreateJob, ...laneProps }: InstallerRowProps) {
   const { t } = useTranslation();
   const { installer, carriedOverJobs, placedJobs } = row;
   const name = useInstallerName()(installer.id);
@@ -78,20 +37,7 @@ export function InstallerRow({ row, axis, now, isToday, onCreateJob }: Installer
         {carriedOverJobs.map((job) => (
           <CarriedOverJob key={job.id} job={job} isToday={isToday} />
         ))}
-        <div className="relative flex-1">
-          <HourCells axis={axis} onSelect={installer.active ? onCreateJob : undefined} />
-          <ul className="grid grid-cols-1 gap-y-1 py-2">
-            {placedJobs.map(({ job, laneIndex }) => (
-              <li
-                key={job.id}
-                className="z-10 col-start-1 px-px"
-                style={getBlockStyle(job, laneIndex, axis)}
-              >
-                <JobBlock job={job} now={now} />
-              </li>
-            ))}
-          </ul>
-        </div>
+        <JobLanes row={row} onCreateJob={onCreateJob} {...laneProps} />
       </div>
     </div>
   );

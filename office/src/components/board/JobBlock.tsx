@@ -4,10 +4,18 @@ import { formatAddress, type Job } from '@glazeday/domain/job';
 import { isOpenStatus } from '@glazeday/domain/statuses';
 import { cx } from 'class-variance-authority';
 import { ClockAlert } from 'lucide-react';
+import type { DragEventHandler } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { PRIORITY_ICONS } from '../ui/Pills';
 import { STATUS_TONES, TONE_CLASSES, type Tone } from '../ui/tones';
+
+interface JobBlockProps {
+  job: Job;
+  now: Clock;
+  onDragStart: DragEventHandler;
+  onDragEnd: DragEventHandler;
+}
 
 function getBlockTone({ priority, status }: Job): Tone {
   if (priority === 'emergency' && isOpenStatus(status)) return 'emergency';
@@ -15,7 +23,7 @@ function getBlockTone({ priority, status }: Job): Tone {
   return STATUS_TONES[status];
 }
 
-export function JobBlock({ job, now }: { job: Job; now: Clock }) {
+export function JobBlock({ job, now, ...dragHandlers }: JobBlockProps) {
   const { t } = useTranslation();
   const tone = getBlockTone(job);
   const isLate = getMinutesLate(job, now) !== null;
@@ -38,6 +46,8 @@ export function JobBlock({ job, now }: { job: Job; now: Clock }) {
   return (
     <Link
       to={`/jobs/${job.id}`}
+      draggable={job.status === 'scheduled'}
+      {...dragHandlers}
       title={details.join('\n')}
       aria-label={details.join(', ')}
       className={cx(

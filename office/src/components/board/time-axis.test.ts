@@ -33,3 +33,12 @@ test.each([
   const axis = createTimeAxis(DATE, []);
   expect(axis.getOffsetPercent(toWallClockMinutes(DATE, time))).toBeCloseTo(expectedPercent);
 });
+
+test.each(['07:30', '12:00', '20:15', '23:45'])(
+  'the offset of %s maps back to that time',
+  (time) => {
+    const axis = createTimeAxis(DATE, [nightJob]);
+    const minutes = toWallClockMinutes(DATE, time);
+    expect(axis.getWallClockMinutes(axis.getOffsetPercent(minutes))).toBeCloseTo(minutes);
+  },
+);

@@ -21,6 +21,8 @@ export interface TimeAxis {
   columns: HourColumn[];
   /** Returns the distance of a wall-clock minute from the axis start, clamped to 0–100. */
   getOffsetPercent: (wallClockMinutes: number) => number;
+  /** The inverse of `getOffsetPercent`. */
+  getWallClockMinutes: (offsetPercent: number) => number;
 }
 
 /** Returns the wall-clock minutes that the job's block covers on the board. */
@@ -39,6 +41,10 @@ export function getDayOffset(hour: number): number {
 
 function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
+}
+
+function clampShare(share: number): number {
+  return Math.min(Math.max(share, 0), 1);
 }
 
 /** The axis covers the workday with an hour to spare on each side, and the slots of `jobs`. */
@@ -64,10 +70,17 @@ export function createTimeAxis(date: string, jobs: readonly Job[]): TimeAxis {
   }));
 
   function getOffsetPercent(wallClockMinutes: number): number {
-    const getElapsedShare = (hour: number) =>
-      Math.min(Math.max(toHours(wallClockMinutes) - hour, 0), 1);
+    const getElapsedShare = (hour: number) => clampShare(toHours(wallClockMinutes) - hour);
     return sumValues(columns.map(({ hour, widthPercent }) => widthPercent * getElapsedShare(hour)));
   }
 
-  return { columns, getOffsetPercent };
+  function getWallClockMinutes(offsetPercent: number): number {
+    const elapsedShares = columns.map(({ hour, widthPercent }) => {
+      const columnOffsetPercent = getOffsetPercent(midnight + hour * MINUTES_PER_HOUR);
+      return clampShare((offsetPercent - columnOffsetPercent) / widthPercent);
+    });
+    return midnight + (firstHour + sumValues(elapsedShares)) * MINUTES_PER_HOUR;
+  }
+
+  return { columns, getOffsetPercent, getWallClockMinutes };
 }

@@ -1,22 +1,15 @@
-import { formatSlot, getSlotMinutes } from '@glazeday/domain/calendar';
-import type { Job } from '@glazeday/domain/job';
+import { formatSlot } from '@glazeday/domain/calendar';
 import { isOpenStatus } from '@glazeday/domain/statuses';
 import { TriangleAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useJobList } from '../../hooks/use-job-list';
 import { Pill } from '../ui/Pills';
-
-type Slot = Pick<Job, 'date' | 'slotStart' | 'slotEnd'>;
+import { areSlotsOverlapping, type Slot } from './slots';
 
 interface BookedSlotsProps {
   jobId: string;
   installerId: string;
   slot: Slot;
-}
-
-function areSlotsOverlapping(left: Slot, right: Slot): boolean {
-  const [leftMinutes, rightMinutes] = [getSlotMinutes(left), getSlotMinutes(right)];
-  return leftMinutes.start < rightMinutes.end && rightMinutes.start < leftMinutes.end;
 }
 
 /** Lists the installer's other open jobs on the day of `slot`, which the dialog hides on the board. */

@@ -13,15 +13,17 @@ import { JobFormDialog } from './JobFormDialog';
 
 interface EditJobDialogProps {
   job: Job;
+  /** Values that the form shows in place of the job's own. */
+  initialChanges?: Partial<JobFields>;
   onClose: () => void;
 }
 
-export function EditJobDialog({ job, onClose }: EditJobDialogProps) {
+export function EditJobDialog({ job, initialChanges, onClose }: EditJobDialogProps) {
   const { t } = useTranslation();
   // The state that the dispatcher has seen. It advances only together with a conflict notice.
   const [baseJob, setBaseJob] = useState(job);
   const [conflict, setConflict] = useState<Conflict | null>(null);
-  const form = useJobForm(toFormValues(baseJob));
+  const form = useJobForm({ ...toFormValues(baseJob), ...initialChanges });
   const [date, installerId] = useWatch({ control: form.control, name: ['date', 'installerId'] });
   const resetsStatus =
     baseJob.status !== 'scheduled' && startsNewVisit(baseJob, { date, installerId });

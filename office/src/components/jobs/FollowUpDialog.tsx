@@ -41,6 +41,7 @@ export function FollowUpDialog({ job, onClose }: FollowUpDialogProps) {
       form={form}
       title={t('jobForm.followUp.title', { reference: job.reference })}
       description={t('jobForm.followUp.description')}
+      initialFieldName="date"
       submitLabel={t('jobForm.followUp.submit')}
       isPending={bookFollowUp.isPending}
       onSubmit={(fields) => bookFollowUp.mutate({ jobId, previousJobId: job.id, fields })}

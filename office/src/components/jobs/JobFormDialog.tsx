@@ -9,6 +9,7 @@ interface JobFormDialogProps {
   form: UseFormReturn<JobFields>;
   title: string;
   description?: string;
+  initialFieldName?: keyof JobFields;
   submitLabel: string;
   isPending: boolean;
   /** Notices to show above the fields. */

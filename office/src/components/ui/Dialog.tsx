@@ -19,18 +19,21 @@ export interface DialogProps extends VariantProps<typeof getPopupClasses> {
   title: string;
   description?: string;
   role?: 'dialog' | 'alertdialog';
+  /** The name of the field that receives the focus. By default, the first field does. */
+  initialFieldName?: string;
   footer?: ReactNode;
   children?: ReactNode;
   onClose: () => void;
   onKeyDown?: KeyboardEventHandler;
 }
 
-/** A modal dialog that is open while it is mounted. The first field receives the focus. */
+/** A modal dialog that is open while it is mounted. */
 export function Dialog({
   title,
   description,
   role = 'dialog',
   size,
+  initialFieldName,
   footer,
   children,
   onClose,
@@ -38,6 +41,7 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTranslation();
   const popupRef = useRef<HTMLDivElement>(null);
+  const fieldSelector = initialFieldName ? `[name=${initialFieldName}]` : FIELD_SELECTOR;
 
   return (
     <BaseDialog.Root open disablePointerDismissal onOpenChange={() => onClose()}>
@@ -47,9 +51,7 @@ export function Dialog({
             ref={popupRef}
             role={role}
             onKeyDown={onKeyDown}
-            initialFocus={() =>
-              popupRef.current?.querySelector<HTMLElement>(FIELD_SELECTOR) ?? true
-            }
+            initialFocus={() => popupRef.current?.querySelector<HTMLElement>(fieldSelector) ?? true}
             className={getPopupClasses({ size })}
           >
             <div className="pt-5 pr-14 pb-3 pl-6">

@@ -23,6 +23,11 @@ export const jobForm: typeof en.jobForm = {
   notesHint: 'Nur für Büro und Monteur.',
   reason: 'Grund',
   reasonHint: 'Steht im Verlauf des Auftrags, nur für das Büro.',
+  available: {
+    title: 'Zu dieser Zeit frei',
+    none: 'Niemand',
+    hint: 'Mit Datum und Uhrzeit sehen Sie, wer frei ist.',
+  },
   bookedSlots: {
     title: 'Weitere Aufträge an diesem Tag',
     none: 'Keine offenen',

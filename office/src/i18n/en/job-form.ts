@@ -21,6 +21,11 @@ export const jobForm = {
   notesHint: 'For office and installer only.',
   reason: 'Reason',
   reasonHint: 'Shown in the job’s history, to the office only.',
+  available: {
+    title: 'Free at that time',
+    none: 'Nobody',
+    hint: 'Enter the date and times to see who is free.',
+  },
   bookedSlots: {
     title: 'Their other jobs that day',
     none: 'None open',
