@@ -12,7 +12,7 @@ import { IssueCodeButton } from './IssueCodeButton';
 
 const SKELETON_ROW_COUNT = 3;
 const ROW_CLASSES =
-  'grid grid-cols-1 items-center gap-x-6 gap-y-3 p-4 md:grid-cols-[minmax(0,1fr)_minmax(0,2fr)_13.5rem]';
+  'grid grid-cols-1 items-center gap-x-6 gap-y-3 p-4 md:grid-cols-[minmax(0,1fr)_13.5rem] md:max-xl:*:nth-2:order-last md:max-xl:*:nth-2:col-span-2 xl:grid-cols-[minmax(0,1fr)_minmax(0,2fr)_13.5rem]';
 
 interface InstallerActions {
   onEdit: (installer: Installer) => void;

@@ -34,7 +34,7 @@ export function useVisitColumns(): Column<VisitRow>[] {
     {
       id: 'reference',
       header: t('invoicing.columns.reference'),
-      className: 'min-w-32',
+      className: 'min-w-28',
       renderCell: ({ job }) => (
         <div className="flex flex-wrap items-center gap-x-2 gap-y-1">
           <Link to={`/jobs/${job.id}`} className="text-link">
@@ -58,7 +58,7 @@ export function useVisitColumns(): Column<VisitRow>[] {
     {
       id: 'customer',
       header: t('invoicing.columns.customer'),
-      className: 'min-w-52 wrap-anywhere',
+      className: 'min-w-40 wrap-anywhere',
       renderCell: ({ job }) => (
         <>
           <p className="font-medium">{job.contactName}</p>
@@ -69,7 +69,7 @@ export function useVisitColumns(): Column<VisitRow>[] {
     {
       id: 'installer',
       header: t('invoicing.columns.installer'),
-      className: 'min-w-32',
+      className: 'min-w-24',
       renderCell: ({ visit }) => getInstallerName(visit.installerId),
     },
     {
@@ -80,7 +80,7 @@ export function useVisitColumns(): Column<VisitRow>[] {
     {
       id: 'export',
       header: t('invoicing.columns.export'),
-      className: 'whitespace-nowrap',
+      className: 'xl:whitespace-nowrap',
       renderCell: (row) => <ExportState {...row} />,
     },
   ];

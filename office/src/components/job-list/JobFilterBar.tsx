@@ -22,14 +22,14 @@ export function JobFilterBar() {
       className="flex flex-wrap items-end gap-3"
     >
       <DebouncedField
-        className="flex-3 basis-64"
+        className="flex-3 basis-full xl:basis-52"
         type="search"
         label={t('jobList.filters.search')}
         value={filters.search ?? ''}
         onValueChange={(value) => setFilter('search', value)}
       />
       <SelectField
-        className="flex-1 basis-36"
+        className="flex-1 basis-36 md:basis-28"
         label={t('jobForm.fields.installerId')}
         value={filters.installer ?? ''}
         onChange={(event) => setFilter('installer', event.target.value)}
@@ -38,7 +38,7 @@ export function JobFilterBar() {
         <InstallerOptions installers={installers} />
       </SelectField>
       <SelectField
-        className="flex-1 basis-36"
+        className="flex-1 basis-36 md:basis-28"
         label={t('jobList.columns.status')}
         value={filters.status ?? ''}
         onChange={(event) => setFilter('status', event.target.value)}

@@ -47,19 +47,19 @@ export function useJobColumns(onEdit: (job: Job) => void): Column<Job>[] {
     {
       id: 'address',
       header: t('jobList.columns.address'),
-      className: 'min-w-44 wrap-anywhere',
+      className: 'min-w-44 wrap-anywhere md:min-w-32',
       renderCell: (job) => renderLines(job.street, `${job.postcode} ${job.city}`),
     },
     {
       id: 'contact',
       header: t('jobList.columns.contact'),
-      className: 'min-w-40 wrap-anywhere',
+      className: 'min-w-32 wrap-anywhere',
       renderCell: (job) => renderLines(job.contactName, formatPhoneNumber(job.contactPhone)),
     },
     {
       id: 'installer',
       header: t('jobForm.fields.installerId'),
-      className: 'min-w-32 wrap-anywhere',
+      className: 'min-w-24 wrap-anywhere',
       renderCell: (job) => getInstallerName(job.installerId),
     },
     {
@@ -71,7 +71,7 @@ export function useJobColumns(onEdit: (job: Job) => void): Column<Job>[] {
       id: 'edit',
       header: t('common.actions.edit'),
       isHeaderHidden: true,
-      className: 'w-0',
+      className: 'w-0 max-xl:hidden',
       renderCell: (job) => (
         <IconButton
           label={t('jobForm.edit.title', { reference: job.reference })}

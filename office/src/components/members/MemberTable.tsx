@@ -29,7 +29,7 @@ export function MemberTable({ onRemove }: { onRemove: (member: OfficeMember) => 
     {
       id: 'createdAt',
       header: t('members.createdAt'),
-      className: 'whitespace-nowrap',
+      className: 'whitespace-nowrap max-sm:hidden',
       renderCell: (member) => formatDateTime(member.createdAt),
     },
     {

@@ -1,4 +1,4 @@
-import type { JobStatus } from '@glazeday/domain/statuses';
+import { jobStatusSchema, type JobStatus } from '@glazeday/domain/statuses';
 import type { StepRule } from '@glazeday/domain/step-rules';
 import { useState, type ReactNode } from 'react';
 import { Skeleton } from '../ui/States';
@@ -35,7 +35,14 @@ export function RuleEditor({ rules, warnings, onChange }: RuleEditorProps) {
 export function RuleEditorSkeleton() {
   return (
     <div className={LAYOUT_CLASSES}>
-      <Skeleton className="h-160" />
+      <div className="surface-card divide-y">
+        {jobStatusSchema.options.map((status) => (
+          <div key={status} className="flex gap-6 p-4">
+            <Skeleton className="h-6 w-24" />
+            <Skeleton className="h-14 flex-1" />
+          </div>
+        ))}
+      </div>
       <Skeleton className="h-112" />
     </div>
   );

@@ -39,7 +39,7 @@ export function DataTable<Row>({
 }: DataTableProps<Row>) {
   const hasError = Boolean(error);
   const isLoading = !rows && !hasError;
-  const cellPadding = isCompact ? 'px-3 py-1.5' : 'px-4 py-3';
+  const cellPadding = isCompact ? 'px-3 py-1.5' : 'px-2 py-3 first:pl-4 xl:px-3 xl:last:pr-4';
 
   function renderRow(key: Key, renderContent: (column: Column<Row>) => ReactNode) {
     return (

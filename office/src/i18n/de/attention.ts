@@ -8,7 +8,7 @@ export const attention = {
   },
   hasMore: 'Weitere Einträge erscheinen, sobald Sie diese geklärt haben.',
   kinds: {
-    undelivered_emergency: 'Notdienst noch nicht auf dem Handy',
+    undelivered_emergency: 'Notdienst noch nicht auf dem Telefon',
     late: 'Verspätete Ankunft',
     customer_absent: 'Kunde nicht angetroffen',
     not_applied: 'Rückmeldung nicht übernommen',

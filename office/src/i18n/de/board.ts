@@ -33,13 +33,13 @@ export const board = {
     rules: {
       title: 'Rückmelderegeln',
       description:
-        'Die Handys bieten nur an, was Sie erlauben. Die Startregeln sind einen Klick entfernt.',
+        'Die Telefone bieten nur an, was Sie erlauben. Die Startregeln sind einen Klick entfernt.',
       action: 'Regeln festlegen',
     },
     installers: {
       title: 'Monteure',
       description:
-        'Legen Sie einen Monteur an und erstellen Sie den Freischaltcode für sein Handy.',
+        'Legen Sie einen Monteur an und erstellen Sie den Freischaltcode für sein Telefon.',
       action: 'Monteur anlegen',
     },
   },

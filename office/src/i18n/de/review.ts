@@ -17,7 +17,7 @@ export const review = {
     status: 'Status',
     contact: 'Ansprechpartner',
     site: 'Einsatzort',
-    delivered: 'Auf dem Handy seit {{time}}',
+    delivered: 'Auf dem Telefon seit {{time}}',
     invoicing: 'Abrechnung',
     readyToInvoice: 'Bereit zur Abrechnung',
     exported: 'Zuletzt exportiert am {{time}}',
@@ -30,9 +30,9 @@ export const review = {
     empty: {
       title: 'Noch nichts gemeldet',
       description:
-        'Rückmeldungen, Fotos und die Unterschrift erscheinen hier, sobald das Handy sie sendet.',
+        'Rückmeldungen, Fotos und die Unterschrift erscheinen hier, sobald das Telefon sie sendet.',
     },
-    source: { phone: 'Handy', watch: 'Uhr' },
+    source: { phone: 'Telefon', watch: 'Uhr' },
     visit: 'Einsatz {{number}}',
     received: 'Eingang {{time}}',
     notApplied: 'Nicht übernommen',
