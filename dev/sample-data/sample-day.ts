@@ -21,12 +21,15 @@ export interface SampleJob
   dayOffset?: number;
   /** Reported if the slot has ended when the day is seeded. */
   finalStep?: 'completed' | 'measure_differs';
+  /** Defaults to `contactName`. */
+  signerName?: string;
 }
 
 export interface SampleInstaller {
   id: string;
   displayName: string;
   email: string;
+  mobile: string;
   jobs: SampleJob[];
 }
 
@@ -35,6 +38,7 @@ export const PHONE_INSTALLER: SampleInstaller = {
   id: '0b0e7c52-6a53-4f0e-9d55-0c1f6f1a0001',
   displayName: 'Jonas Keller',
   email: 'jonas@glaserei.example',
+  mobile: '030 23125 201',
   jobs: [
     {
       slotStart: '08:00',
@@ -91,6 +95,7 @@ export const SAMPLE_INSTALLERS: SampleInstaller[] = [
     id: '0b0e7c52-6a53-4f0e-9d55-0c1f6f1a0002',
     displayName: 'Marta Kowalczyk',
     email: 'marta@glaserei.example',
+    mobile: '030 23125 202',
     jobs: [
       {
         slotStart: '07:30',
@@ -98,6 +103,7 @@ export const SAMPLE_INSTALLERS: SampleInstaller[] = [
         street: 'Hafenstraße 5',
         postcode: '01097',
         contactName: 'Café Morgenrot',
+        signerName: 'Miriam Seidel',
         workDescription: 'Replace the laminated glass of the shop front.',
         finalStep: 'completed',
       },
@@ -107,6 +113,7 @@ export const SAMPLE_INSTALLERS: SampleInstaller[] = [
         street: 'Schillerplatz 2',
         postcode: '01309',
         contactName: 'Kanzlei Roth & Partner',
+        signerName: 'Dr. Felix Roth',
         workDescription: 'Build a glass partition with a sliding door.',
         finalStep: 'completed',
       },
@@ -125,6 +132,7 @@ export const SAMPLE_INSTALLERS: SampleInstaller[] = [
     id: '0b0e7c52-6a53-4f0e-9d55-0c1f6f1a0003',
     displayName: 'Emre Demir',
     email: 'emre@glaserei.example',
+    mobile: '030 23125 203',
     jobs: [
       {
         dayOffset: -1,
@@ -151,9 +159,45 @@ export const SAMPLE_INSTALLERS: SampleInstaller[] = [
         street: 'Schulstraße 1',
         postcode: '01187',
         contactName: 'Grundschule Südhöhe',
+        signerName: 'Uwe Krause',
         priority: 'urgent',
         workDescription: 'Replace the safety glass in the gym door.',
         notes: 'Sign in at the school office first.',
+        finalStep: 'completed',
+      },
+    ],
+  },
+  {
+    id: '0b0e7c52-6a53-4f0e-9d55-0c1f6f1a0004',
+    displayName: 'Nina Berger',
+    email: 'nina@glaserei.example',
+    mobile: '030 23125 204',
+    jobs: [
+      {
+        slotStart: '08:00',
+        slotEnd: '10:00',
+        street: 'Rosenweg 14',
+        postcode: '01159',
+        contactName: 'Karl Winter',
+        workDescription: 'Replace the smashed pane of the kitchen window.',
+        finalStep: 'completed',
+      },
+      {
+        slotStart: '10:30',
+        slotEnd: '13:00',
+        street: 'Mühlenstraße 8',
+        postcode: '01257',
+        contactName: 'Olga Petrova',
+        workDescription: 'Fit a glass balustrade on the stairs.',
+        finalStep: 'completed',
+      },
+      {
+        slotStart: '13:30',
+        slotEnd: '16:00',
+        street: 'Parkstraße 22',
+        postcode: '01069',
+        contactName: 'Jan Albrecht',
+        workDescription: 'Replace the glass canopy over the entrance.',
         finalStep: 'completed',
       },
     ],

@@ -6,7 +6,8 @@ import {
   toWallClockMinutes,
 } from '@glazeday/domain/calendar';
 import type { Feedback } from '@glazeday/domain/feedback';
-import type { Job } from '@glazeday/domain/job';
+import { formatAddress, type Job } from '@glazeday/domain/job';
+import type { Photo } from '@glazeday/domain/photo';
 import { createDefaultRule } from '@glazeday/domain/starter-rules';
 import type { Step } from '@glazeday/domain/statuses';
 import type { Backend, SignedInClient } from '../../phone/src/backend/backend';
@@ -16,8 +17,9 @@ import {
   buildPhoto,
   buildSignature,
 } from '../../test/support/builders';
-import { computeSha256, createJpeg, createSignaturePng } from '../../test/support/images';
+import { computeSha256, createSignaturePng } from '../../test/support/images';
 import { SAMPLE_SETTINGS, type SampleJob } from './sample-day';
+import { drawSamplePhoto, SAMPLE_PHOTOS } from './sample-photos';
 
 const MEASUREMENTS = {
   note: 'The panes are 15 mm too wide for the glazing bars.',
@@ -62,11 +64,12 @@ async function uploadFile(
   job: Job,
   kind: UploadQuery['kind'],
   file: Buffer,
+  category: Photo['category'] = 'installation',
 ) {
   const id = crypto.randomUUID();
   const query = {
     kind,
-    category: 'installation',
+    category,
     jobId: job.id,
     visit: job.visit,
     sha256: computeSha256(file),
@@ -79,26 +82,47 @@ async function uploadFile(
   return { id, ...result };
 }
 
-async function sendEvidence({ deviceId, client }: SampleDevice, job: Job, instant: string) {
-  const photo = await uploadFile(client, job, 'photo', await createJpeg(2048, 1536));
-  await client.createRecord({
-    kind: 'photo',
-    record: buildPhoto(job, { ...photo, deviceId, takenAt: instant }),
+/** Returns the id of the last photo, which is an installation photo. */
+async function sendPhotos(
+  { deviceId, client }: SampleDevice,
+  job: Job,
+  instants: Record<Photo['category'], string>,
+) {
+  let photoId = null;
+  for (const sample of SAMPLE_PHOTOS) {
+    const { category } = sample;
+    const upload = await uploadFile(client, job, 'photo', await drawSamplePhoto(sample), category);
+    const record = buildPhoto(job, { ...upload, deviceId, category, takenAt: instants[category] });
+    await client.createRecord({ kind: 'photo', record });
+    photoId = record.id;
+  }
+  return photoId;
+}
+
+async function sendSignature(
+  { deviceId, client }: SampleDevice,
+  job: Job,
+  signerName: string,
+  signedAt: string,
+) {
+  const upload = await uploadFile(client, job, 'signature', await createSignaturePng());
+  const record = buildSignature(job, { ...upload, deviceId, signerName, signedAt });
+  record.summary.address = formatAddress(job);
+  record.summary.date = new Date(job.date).toLocaleDateString('en-GB', {
+    dateStyle: 'long',
+    timeZone: 'UTC',
   });
-  const signature = await uploadFile(client, job, 'signature', await createSignaturePng());
-  await client.createRecord({
-    kind: 'signature',
-    record: buildSignature(job, { ...signature, deviceId, signedAt: instant }),
-  });
-  return { photoId: photo.id, signatureId: signature.id };
+  await client.createRecord({ kind: 'signature', record });
+  return record.id;
 }
 
 /** Sends what an installer who keeps to the slot would have reported by now. */
 export async function sendSampleReports(
   device: SampleDevice,
   job: Job,
-  finalStep: NonNullable<SampleJob['finalStep']>,
+  { finalStep, signerName = job.contactName }: SampleJob,
 ): Promise<void> {
+  if (!finalStep) return;
   const now = getCompanyDateTime(Date.now(), SAMPLE_SETTINGS.timeZone);
   const currentMinute = toWallClockMinutes(now.date, now.time);
   const toInstant = (minute: number) =>
@@ -112,7 +136,14 @@ export async function sendSampleReports(
   const occurredAt = toInstant(slot.end - 12);
   const details =
     finalStep === 'completed'
-      ? await sendEvidence(device, job, toInstant(slot.end - 15))
+      ? {
+          photoId: await sendPhotos(device, job, {
+            damage: toInstant(slot.start + 6),
+            installation: toInstant(slot.end - 21),
+          }),
+          signatureId: await sendSignature(device, job, signerName, toInstant(slot.end - 15)),
+          note: 'Fitted, sealed and cleaned.',
+        }
       : MEASUREMENTS;
   await sendStep(device, job, finalStep, { ...details, occurredAt });
 }

@@ -21,12 +21,18 @@ import { activateSampleDevice, sendSampleReports } from './sample-reports';
 
 const ALL_SAMPLE_JOBS = SAMPLE_INSTALLERS.flatMap((installer) => installer.jobs);
 
+const DEVICE_TIME_FIELDS = {
+  [COLLECTIONS.feedback]: 'occurredAt',
+  [COLLECTIONS.photos]: 'takenAt',
+  [COLLECTIONS.signatures]: 'signedAt',
+};
+
 function getReference(today: string, jobNumber: number): string {
   return `A-${today.slice(2).replaceAll('-', '')}-${jobNumber}`;
 }
 
 function buildJobFields(installerId: string, sample: SampleJob, today: string): JobFields {
-  const { dayOffset = 0, finalStep, ...fields } = sample;
+  const { dayOffset = 0, finalStep, signerName, ...fields } = sample;
   const jobNumber = ALL_SAMPLE_JOBS.indexOf(sample) + 1;
   return {
     reference: getReference(today, jobNumber),
@@ -46,9 +52,25 @@ async function createJobs(dispatcher: Dispatcher, installer: SampleInstaller, to
     const fields = buildJobFields(installer.id, sample, today);
     const job = buildJob(fields);
     await dispatcher.runCommand('createJob', { jobId: job.id, fields });
-    createdJobs.push({ job, finalStep: sample.finalStep });
+    createdJobs.push({ job, sample });
   }
   return createdJobs;
+}
+
+/** Sets the server's timestamps back, so that no sample job is created after its completion. */
+async function backdateTimestamps(ports: Ports, today: string): Promise<void> {
+  const { firestore } = connectAdmin(ports);
+  const batch = firestore.batch();
+  const createdAt = new Date(`${addDays(today, -3)}T09:20:00Z`);
+  for (const entry of await firestore.collection(COLLECTIONS.auditLog).listDocuments()) {
+    batch.update(entry, { createdAt });
+  }
+  for (const [collection, timeField] of Object.entries(DEVICE_TIME_FIELDS)) {
+    for (const record of (await firestore.collection(collection).get()).docs) {
+      batch.update(record.ref, { receivedAt: new Date(record.get(timeField) as string) });
+    }
+  }
+  await batch.commit();
 }
 
 async function seedCompany(ports: Ports, dispatcher: Dispatcher, today: string): Promise<void> {
@@ -57,12 +79,12 @@ async function seedCompany(ports: Ports, dispatcher: Dispatcher, today: string):
 
   const proxy = await startFaultProxy(ports);
   for (const installer of SAMPLE_INSTALLERS) {
-    const { id: installerId, displayName, email } = installer;
+    const { id: installerId, displayName, email, mobile } = installer;
     await dispatcher.runCommand('saveInstaller', {
       installerId,
       displayName,
       email,
-      mobile: '',
+      mobile,
       active: true,
     });
     const createdJobs = await createJobs(dispatcher, installer, today);
@@ -70,12 +92,11 @@ async function seedCompany(ports: Ports, dispatcher: Dispatcher, today: string):
 
     const { code } = await dispatcher.runCommand('issueActivationCode', { installerId });
     const device = await activateSampleDevice(createEmulatorBackend(proxy.port), code);
-    for (const { job, finalStep } of createdJobs) {
-      if (finalStep) await sendSampleReports(device, job, finalStep);
-    }
+    for (const { job, sample } of createdJobs) await sendSampleReports(device, job, sample);
     await device.client.close();
   }
   await proxy.stop();
+  await backdateTimestamps(ports, today);
 }
 
 /**
