@@ -128,7 +128,7 @@ test('accessibility: the photo grid, review and viewer', async ({ phone }) => {
 test.describe('in German', () => {
   test.use({ locale: 'de-DE' });
 
-  test('the photo screens fit a width of 320 px', async ({ phone }) => {
+  test('the photo screens fit a width of 320 px, with large text too', async ({ phone }) => {
     await phone.setViewportSize({ width: 320, height: 568 });
     await visitPhotoScreens(phone, expectTextToFit);
   });

@@ -107,7 +107,7 @@ test('accessibility: Activation, Today, Account, Job Detail, its sheets, Sync Qu
 test.describe('in German', () => {
   test.use({ locale: 'de-DE' });
 
-  test('the phone screens fit a width of 320 px', async ({ phone }) => {
+  test('the phone screens fit a width of 320 px, with large text too', async ({ phone }) => {
     await phone.setViewportSize({ width: 320, height: 568 });
     await visitScreens(phone, de, expectTextToFit);
   });

@@ -130,6 +130,16 @@ test('a customer who will not sign leaves the steps that need no signature', asy
   expect(await waitForRecords('feedback', 1)).toMatchObject([{ step: 'follow_up' }]);
 });
 
+test('saving with only the signature missing scrolls the pad into view', async ({ phone }) => {
+  await startOnSignature(phone);
+  await phone.getByLabel('Signer’s name').fill('Petra Vogel');
+  await expect(getSignaturePad(phone)).not.toBeInViewport({ ratio: 0.9 });
+
+  await getButton(phone, 'Save signature').click();
+
+  await expect(getSignaturePad(phone)).toBeInViewport({ ratio: 0.9 });
+});
+
 test('accessibility: the signature form and the refusal screen', async ({ phone }) => {
   await visitSignatureScreens(phone, expectNoAccessibilityViolations);
 });
@@ -137,7 +147,7 @@ test('accessibility: the signature form and the refusal screen', async ({ phone 
 test.describe('in German', () => {
   test.use({ locale: 'de-DE' });
 
-  test('the signature screens fit a width of 320 px', async ({ phone }) => {
+  test('the signature screens fit a width of 320 px, with large text too', async ({ phone }) => {
     await phone.setViewportSize({ width: 320, height: 568 });
     await visitSignatureScreens(phone, expectTextToFit);
   });

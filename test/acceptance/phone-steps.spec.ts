@@ -35,6 +35,24 @@ test('a job without rules offers a call to the office', async ({ phone }) => {
   await expect(getButton(phone, 'Call the office')).toBeVisible();
 });
 
+test('a finished job leads back to Today', async ({ phone }) => {
+  await startOnJob(phone, { status: 'completed' });
+
+  await getButton(phone, 'Back to Today').click();
+
+  await expect(phone.getByRole('heading', { name: 'Today' })).toBeVisible();
+});
+
+test('More scrolls the other steps into view', async ({ phone }) => {
+  await phone.setViewportSize({ width: 320, height: 568 });
+  await startOnJob(phone);
+  await expect(getButton(phone, 'Customer not found')).not.toBeInViewport();
+
+  await getButton(phone, 'More').click();
+
+  await expect(getButton(phone, 'Customer not found')).toBeInViewport();
+});
+
 test('check 5: a step tapped offline shows at once and is sent when the network returns', async ({
   phone,
 }) => {

@@ -1,4 +1,5 @@
 import { cx } from 'class-variance-authority';
+import type { Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Text } from './Text';
 
@@ -10,7 +11,12 @@ export function SectionLabel({ children }: { children: string }) {
   );
 }
 
-export function Card({ label, className, children, ...props }: ViewProps & { label?: string }) {
+interface CardProps extends ViewProps {
+  label?: string;
+  ref?: Ref<View>;
+}
+
+export function Card({ label, className, children, ...props }: CardProps) {
   return (
     <View className={cx('gap-3 rounded-2xl border border-line bg-card p-4', className)} {...props}>
       {label !== undefined && <SectionLabel>{label}</SectionLabel>}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompactView } from './CompactView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -39,7 +40,7 @@ export function Header({
   const insets = useSafeAreaInsets();
   return (
     <View role="banner" className="rounded-b-3xl bg-chrome" style={{ paddingTop: insets.top }}>
-      <View className="gap-3 px-5 pb-4 pt-3">
+      <CompactView className="gap-3 px-5 pb-4 pt-3">
         <View className="min-h-12 flex-row items-center gap-3">
           {leading}
           <View className="flex-1">
@@ -55,7 +56,7 @@ export function Header({
           {trailing}
         </View>
         {panel}
-      </View>
+      </CompactView>
     </View>
   );
 }

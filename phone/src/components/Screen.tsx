@@ -1,8 +1,9 @@
 import { cx } from 'class-variance-authority';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FormScrollView } from './FormScrollView';
+import { CompactView } from './CompactView';
+import { FormScrollView, type ScrollHandle } from './FormScrollView';
 import { Header, type HeaderProps } from './Header';
 
 interface ScreenProps extends HeaderProps {
@@ -11,9 +12,16 @@ interface ScreenProps extends HeaderProps {
   isScrollable?: boolean;
   /** The main action, which stays above the keyboard and the home bar. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollHandle>;
 }
 
-export function Screen({ children, isScrollable = true, footer, ...headerProps }: ScreenProps) {
+export function Screen({
+  children,
+  isScrollable = true,
+  footer,
+  scrollRef,
+  ...headerProps
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const hasFooter = Boolean(footer);
 
@@ -27,9 +35,9 @@ export function Screen({ children, isScrollable = true, footer, ...headerProps }
       >
         <Header {...headerProps} />
         <View role="main" className="flex-1">
-          {isScrollable ? <FormScrollView>{children}</FormScrollView> : children}
+          {isScrollable ? <FormScrollView ref={scrollRef}>{children}</FormScrollView> : children}
         </View>
-        <View
+        <CompactView
           className={cx(hasFooter && 'shrink border-t border-line bg-card')}
           style={{ paddingBottom: insets.bottom }}
         >
@@ -43,7 +51,7 @@ export function Screen({ children, isScrollable = true, footer, ...headerProps }
               {footer}
             </ScrollView>
           )}
-        </View>
+        </CompactView>
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,11 +1,15 @@
 import { cx } from 'class-variance-authority';
+import { createContext, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TEXT_COLOR_CLASSES, type TextColor } from '../theme/colors';
+import { COMPACT_FONT_SCALE } from './font-scale';
+
+export const IsCompactContext = createContext(false);
 
 const VARIANTS = {
   display: { className: 'font-heavy text-3xl', maxFontScale: 1.3 },
   title: { className: 'font-heavy text-[22px] leading-7', maxFontScale: 1.5 },
-  heading: { className: 'font-strong text-lg leading-6', maxFontScale: 2 },
+  heading: { className: 'font-strong text-lg leading-6', maxFontScale: 1.8 },
   strong: { className: 'font-strong text-base', maxFontScale: 2 },
   body: { className: 'font-regular text-base', maxFontScale: 2 },
   caption: { className: 'font-regular text-sm', maxFontScale: 2 },
@@ -23,11 +27,12 @@ interface TextProps extends NativeTextProps {
 
 /** `className` is for layout only; `variant` and `color` set the type. */
 export function Text({ variant = 'body', color = 'ink', className, ...props }: TextProps) {
+  const isCompact = useContext(IsCompactContext);
   return (
     <NativeText
       className={cx(VARIANTS[variant].className, TEXT_COLOR_CLASSES[color], className)}
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={VARIANTS[variant].maxFontScale}
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : VARIANTS[variant].maxFontScale}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
 import type { Job } from '@glazeday/domain/job';
 import type { Page } from '@playwright/test';
+import { COMPACT_FONT_SCALE } from '../../../phone/src/components/font-scale';
 import { getNoonTimeZone, getToday } from '../../support/builders';
 import { seedActivationCode, seedCompany, seedInstaller, seedJob } from '../../support/seed';
 import { expect, PHONE_ORIGIN } from './fixtures';
@@ -82,21 +83,54 @@ export async function addPane(phone, { position, widthMm, heightMm }) {
   await pane.getByLabel(/Height|Höhe/).fill(String(heightMm));
 }
 
-/** Fails for visible text that is wider than its box or extends beyond the viewport. */
+function getTextElements(phone: Page) {
+  return phone.locator('div[dir="auto"], [role="heading"]').filter({ visible: true });
+}
+
+/** Emulates the system's font scale, which changes text sizes and no other dimension. */
+function setFontScale(phone: Page, fontScale: number) {
+  return getTextElements(phone).evaluateAll(
+    (elements: HTMLElement[], scales) => {
+      for (const element of elements) {
+        Object.assign(element.style, { fontSize: '', lineHeight: '' });
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        const scale = element.closest('[data-testid="compact-view"]')
+          ? scales.compact
+          : scales.full;
+        element.style.fontSize = `calc(${fontSize} * ${scale})`;
+        element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+      }
+    },
+    { full: fontScale, compact: Math.min(fontScale, COMPACT_FONT_SCALE) },
+  );
+}
+
+/** Returns the visible texts that are wider than their box or extend beyond the viewport. */
+function findOverflowingTexts(phone: Page, options: { allowsEllipsis: boolean }) {
+  return getTextElements(phone).evaluateAll((elements, { allowsEllipsis }) => {
+    if (elements.length === 0) throw new Error('The page has no text elements');
+    return elements
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        if (left < 0 || right > innerWidth) return true;
+        if (allowsEllipsis && getComputedStyle(element).textOverflow === 'ellipsis') return false;
+        return element.scrollWidth > element.clientWidth;
+      })
+      .map((element) => element.textContent);
+  }, options);
+}
+
+/** Checks three font scales and ends on the default one. Only enlarged text may be truncated. */
 export async function expectTextToFit(phone: Page) {
-  const overflowingTexts = await phone
-    .locator('div[dir="auto"], [role="heading"]')
-    .filter({ visible: true })
-    .evaluateAll((elements) => {
-      if (elements.length === 0) throw new Error('The page has no text elements');
-      return elements
-        .filter((element) => {
-          const { left, right } = element.getBoundingClientRect();
-          return left < 0 || right > innerWidth || element.scrollWidth > element.clientWidth;
-        })
-        .map((element) => element.textContent);
-    });
-  expect(overflowingTexts).toEqual([]);
+  for (const fontScale of [2, 1.5, 1]) {
+    await setFontScale(phone, fontScale);
+    const overflowingTexts = await findOverflowingTexts(phone, { allowsEllipsis: fontScale > 1 });
+    expect(overflowingTexts, `overflowing texts at font scale ${fontScale}`).toEqual([]);
+    const header = await phone.locator('[role="banner"]:visible').last().boundingBox();
+    expect(header.height, `header height at font scale ${fontScale}`).toBeLessThan(
+      phone.viewportSize().height / 2,
+    );
+  }
 }
 
 /** The periodic device check does not run in the background. */

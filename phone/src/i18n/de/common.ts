@@ -10,7 +10,7 @@ export const common: Translation<typeof english> = {
   retry: 'Erneut versuchen',
   loading: 'Wird geladen',
   callOffice: 'Büro anrufen',
-  backToToday: 'Zurück zu Heute',
+  backToToday: 'Zur Liste',
   saveFailed: 'Speichern fehlgeschlagen. Geben Sie Speicher frei und versuchen Sie es erneut.',
   linkFailed: 'Keine App auf diesem Telefon kann das öffnen.',
   loadFailed: {

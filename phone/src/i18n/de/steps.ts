@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const steps: Translation<typeof english> = {
   other: 'Weitere Rückmeldungen',
+  more: 'Mehr',
   noActions: 'Keine Aktionen – Büro kontaktieren',
   saved: '{{step}}: gespeichert',
   optionalNote: 'Notiz (optional)',

@@ -1,5 +1,6 @@
 export const steps = {
   other: 'Other feedback',
+  more: 'More',
   noActions: 'No actions – contact office',
   saved: '{{step}}: saved',
   optionalNote: 'Note (optional)',

@@ -32,7 +32,9 @@ function DocumentLink({ icon, title, summary, blockedStep, path }: DocumentLinkP
         <Icon icon={icon} color="action" size={24} />
       </View>
       <View className="flex-1">
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </Text>
         <Text color={blockedStep ? 'time' : 'ink-muted'}>
           {blockedStep
             ? t('jobs.documents.required', { step: t(`jobs.step.${blockedStep}`) })

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SectionLabel } from '../../../components/Card';
+import { CompactView } from '../../../components/CompactView';
 import { DiscardDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
 import { TextField } from '../../../components/TextField';
@@ -47,7 +48,7 @@ function PaneRow({ control, index, onRemove }: PaneRowProps) {
         label={t('steps.panes.position')}
         placeholder={t('steps.panes.positionExample')}
       />
-      <View className="mt-3 flex-row gap-3">
+      <CompactView className="mt-3 flex-row gap-3">
         {EDGES.map((edge) => (
           <TextField
             key={edge}
@@ -58,7 +59,7 @@ function PaneRow({ control, index, onRemove }: PaneRowProps) {
             className="flex-1"
           />
         ))}
-      </View>
+      </CompactView>
       <DiscardDialog
         isOpen={isConfirmingRemoval}
         onConfirm={onRemove}

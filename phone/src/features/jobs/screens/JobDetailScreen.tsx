@@ -1,23 +1,20 @@
 import { formatSlot } from '@glazeday/domain/calendar';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
+import type { ScrollHandle } from '../../../components/FormScrollView';
 import { Screen } from '../../../components/Screen';
-import { TapGuard } from '../../../components/TapGuard';
 import { Text } from '../../../components/Text';
-import { useNotices } from '../../../queries/hooks';
 import type { JobDetail, LocalJob } from '../../../sync/engine-types';
 import { StatusPanel } from '../../queue/components/StatusPanel';
-import { CallOfficeButton } from '../components/CallOfficeButton';
 import { DocumentLinks } from '../components/DocumentLinks';
 import { EarlierVisitsCard } from '../components/EarlierVisitsCard';
 import { EmergencyBanner } from '../components/EmergencyBanner';
 import { HistoryCard } from '../components/HistoryCard';
 import { JobBadges } from '../components/JobBadges';
+import { JobFooter } from '../components/JobFooter';
 import { JobLoader } from '../components/JobLoader';
-import { NoActionsMessage } from '../components/NoActionsMessage';
-import { NoticeBanner } from '../components/NoticeBanner';
 import { SiteCard } from '../components/SiteCard';
 import { StatusPill } from '../components/StatusPill';
 import { StepButtons } from '../components/StepButtons';
@@ -25,7 +22,6 @@ import { StepSheets } from '../components/StepSheets';
 import { WorkCard } from '../components/WorkCard';
 import { useMarkJobOpened } from '../hooks/use-mark-job-opened';
 import { useStepFlow, type StepFlow } from '../hooks/use-step-flow';
-import { findNoticeGroup } from '../notices';
 
 interface JobViewProps {
   detail: JobDetail;
@@ -48,37 +44,23 @@ function JobStatusPanel({ job }: { job: LocalJob }) {
   );
 }
 
-function JobFooter({ detail: { job, allowedSteps }, flow }: JobViewProps) {
-  const notices = useNotices().data ?? [];
-  const noticeGroup = findNoticeGroup(notices.filter((notice) => notice.job.id === job.id));
-  if (noticeGroup) return <NoticeBanner {...noticeGroup} />;
-
-  return (
-    <>
-      {flow.errorMessage !== null && <Banner message={flow.errorMessage} />}
-      {allowedSteps.length > 0 ? (
-        <StepButtons job={job} steps={allowedSteps.slice(0, 1)} flow={flow} variant="primary" />
-      ) : (
-        <>
-          <NoActionsMessage />
-          <TapGuard>
-            <CallOfficeButton />
-          </TapGuard>
-        </>
-      )}
-    </>
-  );
-}
-
 function JobView({ detail, flow }: JobViewProps) {
   const { t } = useTranslation();
   const { job } = detail;
   const otherSteps = detail.allowedSteps.slice(1);
+  const scrollRef = useRef<ScrollHandle>(null);
+  const otherStepsRef = useRef<View>(null);
+
+  function showOtherSteps() {
+    scrollRef.current?.scrollToView(otherStepsRef.current);
+  }
+
   return (
     <Screen
       title={t('jobs.detail.title', { reference: job.reference })}
       panel={<JobStatusPanel job={job} />}
-      footer={<JobFooter detail={detail} flow={flow} />}
+      footer={<JobFooter detail={detail} flow={flow} onShowOtherSteps={showOtherSteps} />}
+      scrollRef={scrollRef}
     >
       <JobBadges job={job} />
       <SiteCard job={job} />
@@ -86,7 +68,7 @@ function JobView({ detail, flow }: JobViewProps) {
       <EarlierVisitsCard reports={job.earlierReports} />
       <DocumentLinks detail={detail} />
       {otherSteps.length > 0 && (
-        <Card label={t('steps.other')}>
+        <Card ref={otherStepsRef} label={t('steps.other')}>
           <StepButtons job={job} steps={otherSteps} flow={flow} variant="outline" />
         </Card>
       )}

@@ -1,6 +1,7 @@
 import type { Photo } from '@glazeday/domain/photo';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { CompactView } from '../../../components/CompactView';
 import { SyncStatePill } from '../../../components/SyncStatePill';
 import { Text } from '../../../components/Text';
 import { usePhotoDescription } from '../hooks/use-photo-description';
@@ -26,10 +27,10 @@ export function PhotoTile({ photo, index, onPress }: PhotoTileProps) {
       <View className="aspect-[4/3] bg-line">
         <StoredPhoto photo={photo} size="thumbnail" />
       </View>
-      <View className="gap-1 p-2.5">
+      <CompactView className="gap-1 p-2.5">
         <Text variant="strong">{t(`photos.category.${photo.category}`)}</Text>
         <SyncStatePill syncState={photo.syncState} />
-      </View>
+      </CompactView>
     </Pressable>
   );
 }

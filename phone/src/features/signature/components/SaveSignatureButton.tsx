@@ -5,16 +5,23 @@ import { Button } from '../../../components/Button';
 import type { useSaveSignature } from '../hooks/use-save-signature';
 import type { SignatureFormValues } from '../signature-form';
 
-/** Shows the pad's error too, because the pad may be scrolled out of view. */
-export function SaveSignatureButton({
-  mutation,
-}: {
+interface SaveSignatureButtonProps {
   mutation: ReturnType<typeof useSaveSignature>;
-}) {
+  /** Called when the empty pad is the form's only error. */
+  onSignatureMissing: () => void;
+}
+
+/** Shows the pad's error too, because the pad may be scrolled out of view. */
+export function SaveSignatureButton({ mutation, onSignatureMissing }: SaveSignatureButtonProps) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useFormContext<SignatureFormValues>();
   const { errors, isSubmitting } = useFormState({ control });
-  const submitForm = handleSubmit((values) => mutation.mutate(values));
+  const submitForm = handleSubmit(
+    (values) => mutation.mutate(values),
+    (fieldErrors) => {
+      if (Object.keys(fieldErrors).every((name) => name === 'strokes')) onSignatureMissing();
+    },
+  );
 
   return (
     <>

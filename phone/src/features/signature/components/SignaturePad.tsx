@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { CompactView } from '../../../components/CompactView';
 import { Text } from '../../../components/Text';
 import type { SignatureFormValues } from '../signature-form';
 import type { Stroke } from '../stroke';
@@ -47,11 +48,11 @@ export function SignaturePad({ canvasRef }: { canvasRef: Ref<View> }) {
           latestStroke={latestStroke}
           onStrokeEnd={addStroke}
         />
-        <View className="pointer-events-none absolute inset-x-4 bottom-2 border-t border-line-strong pt-1">
+        <CompactView className="pointer-events-none absolute inset-x-4 bottom-2 border-t border-line-strong pt-1">
           <Text variant="caption" color="ink-muted" className="text-center">
             {t('signature.pad.prompt')}
           </Text>
-        </View>
+        </CompactView>
       </View>
       <Button
         variant="plain"

@@ -4,9 +4,10 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { DiscardDialog } from '../../../components/ConfirmDialog';
+import type { ScrollHandle } from '../../../components/FormScrollView';
 import { Screen } from '../../../components/Screen';
 import type { JobDetail } from '../../../sync/engine-types';
 import { JobLoader } from '../../jobs/components/JobLoader';
@@ -30,6 +31,8 @@ type ScreenState = 'editing' | 'refusing' | 'confirming_discard' | 'discarded';
 function SignatureForm({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation();
   const snapshot = useJobSnapshot(detail.job);
+  const scrollRef = useRef<ScrollHandle>(null);
+  const padRef = useRef<View>(null);
   const canvasRef = useRef<View>(null);
   const saveMutation = useSaveSignature(snapshot, canvasRef);
   const form = useForm<SignatureFormValues>({
@@ -49,6 +52,11 @@ function SignatureForm({ detail }: { detail: JobDetail }) {
     if (isFinished) router.dismissTo(`/job/${snapshot.jobId}`);
   }, [isFinished, snapshot.jobId]);
 
+  function showPad() {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollToView(padRef.current);
+  }
+
   if (state === 'refusing') {
     return (
       <RefusalScreen
@@ -60,11 +68,17 @@ function SignatureForm({ detail }: { detail: JobDetail }) {
 
   return (
     <FormProvider {...form}>
-      <Screen title={t('signature.title')} footer={<SaveSignatureButton mutation={saveMutation} />}>
+      <Screen
+        title={t('signature.title')}
+        footer={<SaveSignatureButton mutation={saveMutation} onSignatureMissing={showPad} />}
+        scrollRef={scrollRef}
+      >
         {saveMutation.isIdle && <EarlierSignatureBanner detail={detail} />}
         <WorkSummaryCard summary={snapshot.summary} />
         <AcceptanceCard />
-        <SignaturePad canvasRef={canvasRef} />
+        <View ref={padRef} collapsable={false}>
+          <SignaturePad canvasRef={canvasRef} />
+        </View>
         <Button
           variant="plain"
           label={t('signature.refusal.open')}
