@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildDevFunctions } from '../functions/build';
 import { HOST, PROJECT_ID, type Ports } from './addresses';
@@ -36,7 +37,12 @@ async function createCliEnvironment(ports: Ports): Promise<Record<string, string
     path.join(configDirectory, 'configstore/firebase-tools.json'),
     JSON.stringify({ motd: { fetched: Date.now() } }),
   );
+  // The CLI finds its emulators for the export on exit through a file in TMPDIR that is named after
+  // the project. The directory also holds Unix sockets, so its path must be short.
+  const temporaryDirectory = path.join(tmpdir(), `glazeday-${ports.hub}`);
+  await mkdir(temporaryDirectory, { recursive: true });
   return {
+    TMPDIR: temporaryDirectory,
     XDG_CONFIG_HOME: configDirectory,
     METADATA_SERVER_DETECTION: 'none',
     NO_UPDATE_NOTIFIER: '1',

@@ -1,5 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { execa } from 'execa';
+import killProcessTree from 'tree-kill';
 import { SetupError } from './prerequisites';
 import { waitUntil } from './wait-until';
 
@@ -43,7 +44,9 @@ export async function startServiceProcess(options: ProcessOptions): Promise<Serv
 
   async function stop() {
     subprocess.kill('SIGINT');
-    const timer = setTimeout(() => subprocess.kill('SIGKILL'), SHUTDOWN_TIMEOUT_MS);
+    const timer = setTimeout(() => {
+      if (subprocess.pid) killProcessTree(subprocess.pid, 'SIGKILL');
+    }, SHUTDOWN_TIMEOUT_MS);
     await exit;
     clearTimeout(timer);
   }
