@@ -1,6 +1,9 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import type { SyncEngine } from '../sync/engine-types';
 import { queryKeys } from './query-keys';
+
+// The default scheduler uses a timer, which can delay a result by a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Creates a cache that follows the local store and is emptied when the session ends. */
 export function createQueryClient(engineState: SyncEngine['state']): QueryClient {

@@ -70,7 +70,7 @@ function areRowsEqual(previous: HistoryRowProps, next: HistoryRowProps): boolean
 
 const MemoizedHistoryRow = memo(HistoryRow, areRowsEqual);
 
-export function HistoryCard({ detail }: { detail: JobDetail }) {
+export const HistoryCard = memo(function HistoryCard({ detail }: { detail: JobDetail }) {
   const { t } = useTranslation();
   const entries = buildHistory(detail);
   return (
@@ -91,4 +91,4 @@ export function HistoryCard({ detail }: { detail: JobDetail }) {
       )}
     </Card>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { formatSlot } from '@glazeday/domain/calendar';
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -8,18 +8,14 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import type { JobDetail, LocalJob } from '../../../sync/engine-types';
 import { StatusPanel } from '../../queue/components/StatusPanel';
-import { DocumentLinks } from '../components/DocumentLinks';
-import { EarlierVisitsCard } from '../components/EarlierVisitsCard';
 import { EmergencyBanner } from '../components/EmergencyBanner';
 import { HistoryCard } from '../components/HistoryCard';
-import { JobBadges } from '../components/JobBadges';
 import { JobFooter } from '../components/JobFooter';
+import { JobInformation } from '../components/JobInformation';
 import { JobLoader } from '../components/JobLoader';
-import { SiteCard } from '../components/SiteCard';
 import { StatusPill } from '../components/StatusPill';
 import { StepButtons } from '../components/StepButtons';
 import { StepSheets } from '../components/StepSheets';
-import { WorkCard } from '../components/WorkCard';
 import { useMarkJobOpened } from '../hooks/use-mark-job-opened';
 import { useStepFlow, type StepFlow } from '../hooks/use-step-flow';
 
@@ -47,6 +43,8 @@ function JobStatusPanel({ job }: { job: LocalJob }) {
 function JobView({ detail, flow }: JobViewProps) {
   const { t } = useTranslation();
   const { job } = detail;
+  // After a tap, the status and the step buttons are drawn before the cards.
+  const deferredDetail = useDeferredValue(detail);
   const otherSteps = detail.allowedSteps.slice(1);
   const scrollRef = useRef<ScrollHandle>(null);
   const otherStepsRef = useRef<View>(null);
@@ -62,17 +60,13 @@ function JobView({ detail, flow }: JobViewProps) {
       footer={<JobFooter detail={detail} flow={flow} onShowOtherSteps={showOtherSteps} />}
       scrollRef={scrollRef}
     >
-      <JobBadges job={job} />
-      <SiteCard job={job} />
-      <WorkCard job={job} />
-      <EarlierVisitsCard reports={job.earlierReports} />
-      <DocumentLinks detail={detail} />
+      <JobInformation detail={deferredDetail} />
       {otherSteps.length > 0 && (
         <Card ref={otherStepsRef} label={t('steps.other')}>
           <StepButtons job={job} steps={otherSteps} flow={flow} variant="outline" />
         </Card>
       )}
-      <HistoryCard detail={detail} />
+      <HistoryCard detail={deferredDetail} />
     </Screen>
   );
 }
