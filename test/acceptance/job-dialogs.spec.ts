@@ -1,7 +1,7 @@
 import { firestore, readCollection, readDocument } from '../support/emulators';
 import { seedCompany, seedFeedback, seedInstaller, seedJob } from '../support/seed';
 import { expect, expectNoAccessibilityViolations, test } from './support/fixtures';
-import { openConsole } from './support/office';
+import { fillRequiredJobFields, openConsole } from './support/office';
 
 let installer;
 
@@ -16,20 +16,9 @@ async function openDialog(office, path, buttonName) {
   return office.getByRole('dialog');
 }
 
-async function fillRequiredFields(dialog) {
-  await dialog.getByLabel('Order number').fill('A-2001');
-  await dialog.getByLabel('Contact name').fill('Petra Vogel');
-  await dialog.getByLabel('Street and number').fill('Lindenallee 12');
-  await dialog.getByLabel('Postcode').fill('01067');
-  await dialog.getByLabel('City').fill('Dresden');
-  await dialog.getByLabel('Installer').selectOption(installer.id);
-  await dialog.getByLabel('Start').fill('23:00');
-  await dialog.getByLabel('End').fill('01:00');
-}
-
 test('creates a night job with a phone number as typed', async ({ office }) => {
   const dialog = await openDialog(office, '/jobs', 'New job');
-  await fillRequiredFields(dialog);
+  await fillRequiredJobFields(dialog, installer.id);
   await expect(dialog).toContainText('Ends on the next day.');
   await dialog.getByLabel('Contact phone').fill('(030) 231 250-01');
   await office.keyboard.press('Enter');
@@ -43,7 +32,7 @@ test('creates a night job with a phone number as typed', async ({ office }) => {
 
 test('the job form names an invalid field and keeps its text', async ({ office }) => {
   const dialog = await openDialog(office, '/jobs', 'New job');
-  await fillRequiredFields(dialog);
+  await fillRequiredJobFields(dialog, installer.id);
   await dialog.getByLabel('Contact phone').fill('ask the caretaker');
   await dialog.getByRole('button', { name: 'Create job' }).click();
 
@@ -54,7 +43,7 @@ test('the job form names an invalid field and keeps its text', async ({ office }
 
 test('submitting again after a lost reply creates one job', async ({ office }) => {
   const dialog = await openDialog(office, '/jobs', 'New job');
-  await fillRequiredFields(dialog);
+  await fillRequiredJobFields(dialog, installer.id);
   await office.route('**/runOfficeCommand', (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });
@@ -77,7 +66,7 @@ test("the job form points out an overlap with the installer's other jobs", async
   });
   const dialog = await openDialog(office, '/jobs', 'New job');
 
-  await fillRequiredFields(dialog);
+  await fillRequiredJobFields(dialog, installer.id);
   await dialog.getByLabel('Date').fill('2027-03-01');
 
   await expect(dialog).toContainText('Overlaps 22:00–23:30');

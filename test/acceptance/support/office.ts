@@ -15,3 +15,14 @@ export async function openConsole(page: Page, path = '/') {
 export function setCompanyTime(page: Page, date: string, time: string) {
   return page.clock.setFixedTime(`${date}T${time}:00+01:00`);
 }
+
+export async function fillRequiredJobFields(dialog, installerId: string) {
+  await dialog.getByLabel('Order number').fill('A-2001');
+  await dialog.getByLabel('Contact name').fill('Petra Vogel');
+  await dialog.getByLabel('Street and number').fill('Lindenallee 12');
+  await dialog.getByLabel('Postcode').fill('01067');
+  await dialog.getByLabel('City').fill('Dresden');
+  await dialog.getByLabel('Installer').selectOption(installerId);
+  await dialog.getByLabel('Start').fill('23:00');
+  await dialog.getByLabel('End').fill('01:00');
+}
