@@ -22,9 +22,9 @@ function rebuildFunctionsOnChange() {
 
 await runServices(async (services, signal) => {
   await requireFreePorts(Object.values(ports));
-  console.log('Starting Glazeday. The first start builds the phone app and takes a minute or two.');
   const dataDirectory = getRuntimePath(ports, 'emulator-data');
   services.push(await startEmulators(ports, { dataDirectory, signal }));
+  console.log('Building the phone app. The first time takes a minute or two.');
   services.push(await startPhoneDevServer(ports, signal));
   services.push(await startOfficeDevServer(ports));
   await seedSampleDay(ports);
