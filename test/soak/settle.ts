@@ -69,8 +69,8 @@ async function waitForEmptyQueue(phone: SoakPhone) {
 
 async function findDisagreement(day: Day, phone: SoakPhone, server: ServerState) {
   const expected = getExpectedView(day, phone, server);
-  const agrees = async () => isDeepStrictEqual(await readPhoneView(phone), expected);
-  if (await advanceClockUntil(phone, agrees)) return null;
+  const matchesServer = async () => isDeepStrictEqual(await readPhoneView(phone), expected);
+  if (await advanceClockUntil(phone, matchesServer)) return null;
   const actual = await readPhoneView(phone);
   return `A phone disagrees with the server: ${JSON.stringify({ expected, actual })}`;
 }
