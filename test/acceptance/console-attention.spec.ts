@@ -110,7 +110,9 @@ test('booking the proposed follow-up resolves its item', async ({ office }) => {
   await expect(panel).toContainText('Proposed date: 24 Mar 2027');
 
   await panel.getByRole('button', { name: 'Book follow-up' }).click();
-  await office.getByRole('dialog').getByRole('button', { name: 'Book' }).click();
+  const dialog = office.getByRole('dialog');
+  await expect(dialog.getByLabel('Date')).toHaveValue('2027-03-24');
+  await dialog.getByRole('button', { name: 'Book' }).click();
 
   await expect(panel).toContainText('Nothing needs attention');
 });

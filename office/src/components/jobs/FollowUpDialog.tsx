@@ -32,7 +32,9 @@ export function FollowUpDialog({ job, onClose }: FollowUpDialogProps) {
   });
 
   useEffect(() => {
-    if (proposedDate && !form.getValues('date')) form.setValue('date', proposedDate);
+    if (!proposedDate || form.getValues('date')) return;
+    // Validation clears the error of a submit that came before the proposed date had loaded.
+    form.setValue('date', proposedDate, { shouldValidate: true });
   }, [form, proposedDate]);
 
   return (
