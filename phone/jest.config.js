@@ -42,4 +42,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The default of all cores but one would run the tests serially on two cores.
+  maxWorkers: '100%',
+  testTimeout: 120_000,
+};

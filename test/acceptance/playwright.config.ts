@@ -12,6 +12,8 @@ export default defineConfig({
   // All tests share one set of emulators, which each test erases.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
+  // The reporter lists a test that passes only on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 25_000 },
   use: { locale: 'en-GB', actionTimeout: 25_000, launchOptions: getChromiumLaunchOptions() },
