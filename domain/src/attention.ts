@@ -1,7 +1,8 @@
-import { addDays, getSlotMinutes, toWallClockMinutes } from './calendar';
+import { getSlotMinutes, toWallClockMinutes } from './calendar';
 import type { JobCommands } from './commands/jobs';
 import type { Feedback } from './feedback';
 import type { Job } from './job';
+import { getScheduleWindow } from './schedule-window';
 import type { Signature } from './signature';
 import { isOpenStatus } from './statuses';
 
@@ -63,7 +64,7 @@ function isUndeliveredEmergency(job: Job, now: Clock): boolean {
     job.priority === 'emergency' &&
     job.status === 'scheduled' &&
     job.deliveredAt === null &&
-    job.date <= addDays(now.date, 1)
+    job.date <= getScheduleWindow(now.date).lastDate
   );
 }
 

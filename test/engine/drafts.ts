@@ -1,8 +1,8 @@
 import type { Job } from '@glazeday/domain/job';
+import { getScheduleWindow } from '@glazeday/domain/schedule-window';
 import { STARTER_RULES } from '@glazeday/domain/starter-rules';
 import { DEFAULT_PROPERTIES, type StoreDraft } from '../../phone/src/storage/store-data';
 import { mergeSchedule } from '../../phone/src/sync/merge-schedule';
-import { getScheduleWindow } from '../../phone/src/sync/schedule-window';
 import { TEST_SETTINGS } from '../support/builders';
 
 export const TODAY = '2031-05-14';

@@ -1,4 +1,5 @@
 import type { Job } from '@glazeday/domain/job';
+import { isInWindow, type ScheduleWindow } from '@glazeday/domain/schedule-window';
 import { isOpenStatus } from '@glazeday/domain/statuses';
 import type { Schedule } from '../backend/backend';
 import { updateRow, type StoreData, type StoreDraft } from '../storage/store-data';
@@ -9,7 +10,6 @@ import {
   isOpenEmergency,
   removeJobNotice,
 } from './job-changes';
-import { isInWindow, type ScheduleWindow } from './schedule-window';
 
 interface PulledSchedule extends Schedule {
   scheduleWindow: ScheduleWindow;

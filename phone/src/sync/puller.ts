@@ -1,11 +1,11 @@
 import type { Job } from '@glazeday/domain/job';
+import { getScheduleWindow } from '@glazeday/domain/schedule-window';
 import pLimit from 'p-limit';
 import { updateRow, type StoreData } from '../storage/store-data';
 import type { Authenticator } from './authenticator';
 import type { DeviceStatus } from './device-check';
 import { mergeSchedule } from './merge-schedule';
 import { storeServerRecord } from './queue';
-import { getScheduleWindow } from './schedule-window';
 import { getInstallerId, type SessionContext } from './session-context';
 
 /** Each job takes three requests, which share the phone's few connections with the queue. */

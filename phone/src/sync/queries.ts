@@ -1,3 +1,4 @@
+import { getScheduleWindow, isInWindow } from '@glazeday/domain/schedule-window';
 import { getAllowedRules, getMissingRequirements } from '@glazeday/domain/step-rules';
 import type { StoreData, StoredJob, StoredRecord } from '../storage/store-data';
 import type {
@@ -8,7 +9,6 @@ import type {
   QueueEntry,
   SiteRecord,
 } from './engine-types';
-import { getScheduleWindow, isInWindow } from './schedule-window';
 import {
   getShownStatus,
   groupByKind,

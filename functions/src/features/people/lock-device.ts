@@ -1,6 +1,7 @@
-import { addDays, getCompanyDate } from '@glazeday/domain/calendar';
+import { getCompanyDate } from '@glazeday/domain/calendar';
 import { deviceReferenceSchema } from '@glazeday/domain/commands/people';
 import { deviceSchema } from '@glazeday/domain/people';
+import { getScheduleWindow } from '@glazeday/domain/schedule-window';
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../../core/audit';
@@ -37,11 +38,11 @@ export async function lockDevice(input: unknown, context: CommandContext) {
 
 /** A locked device can no longer report its last records, so other phones must pull them unprompted. */
 async function markCurrentJobsChanged(installerId: string, timeZone: string): Promise<void> {
-  const today = getCompanyDate(Date.now(), timeZone);
+  const { firstDate, lastDate } = getScheduleWindow(getCompanyDate(Date.now(), timeZone));
   const jobs = await getCollection('jobs')
     .where('installerIds', 'array-contains', installerId)
-    .where('date', '>=', addDays(today, -1))
-    .where('date', '<=', addDays(today, 1))
+    .where('date', '>=', firstDate)
+    .where('date', '<=', lastDate)
     .select()
     .get();
   await Promise.all(

@@ -1,4 +1,4 @@
-import { addDays } from '@glazeday/domain/calendar';
+import { addDays } from './calendar';
 
 /** The inclusive range of dates whose jobs the phone holds. */
 export interface ScheduleWindow {
